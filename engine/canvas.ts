@@ -1,0 +1,28 @@
+import type { Bytes } from '@/lib/model/bytes';
+import type { Size } from '@/lib/model/geometry';
+import type { Raster } from './raster';
+
+export type Canvas = OffscreenCanvasRenderingContext2D;
+
+/** A white canvas, kept in main memory because its pixels get read. */
+export function createCanvas({ width, height }: Size): Canvas {
+  const canvas = new OffscreenCanvas(width, height).getContext('2d', { willReadFrequently: true });
+  if (!canvas) throw new Error(`No canvas of ${width} × ${height} is to be had`);
+  canvas.fillStyle = '#FFFFFF';
+  canvas.fillRect(0, 0, width, height);
+  return canvas;
+}
+
+export function canvasOf(raster: Raster): Canvas {
+  const canvas = createCanvas(raster);
+  canvas.putImageData(new ImageData(raster.data, raster.width, raster.height), 0, 0);
+  return canvas;
+}
+
+export const rasterOf = (canvas: Canvas): Raster =>
+  canvas.getImageData(0, 0, canvas.canvas.width, canvas.canvas.height);
+
+export async function encodeJpeg({ canvas }: Canvas, quality: number): Promise<Bytes> {
+  const blob = await canvas.convertToBlob({ type: 'image/jpeg', quality });
+  return new Uint8Array(await blob.arrayBuffer());
+}

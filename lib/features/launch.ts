@@ -1,0 +1,24 @@
+import { create } from 'zustand';
+import { session } from '@/lib/platform/session';
+import { followLanguageSetting } from './settings/language';
+import { openLibrary } from './storage/openLibrary';
+
+export type Launch = { state: 'opening' | 'openElsewhere' | 'ready' } | { state: 'failed'; error: unknown };
+
+export const useLaunch = create<Launch>(() => ({ state: 'opening' }));
+
+async function open() {
+  followLanguageSetting();
+  await session.claimLibrary(() => useLaunch.setState({ state: 'openElsewhere' }));
+  await openLibrary();
+  void session.keepStorage();
+}
+
+let launched: Promise<void> | undefined;
+
+/** Opens the library and starts the work that goes on behind the screens. */
+export const launch = () =>
+  (launched ??= open().then(
+    () => useLaunch.setState({ state: 'ready' }),
+    (error) => useLaunch.setState({ state: 'failed', error }),
+  ));

@@ -1,0 +1,28 @@
+import type { Point, Rect, Turn } from '../geometry';
+import type { Word } from '../word';
+
+/** What a markup looks like. The screen and every export draw these, and nothing else. */
+export type Shape = PathShape | TextShape;
+
+export interface PathShape {
+  kind: 'path';
+  /** SVG path data in page points, with absolute M, L, Q, C and Z only, filled by the non-zero rule. */
+  path: string;
+  color: string;
+  /** Tints what is under it and leaves dark text dark. */
+  multiply?: boolean;
+  bounds: Rect<'page'>;
+}
+
+/** One run of Inter Regular, on one line. */
+export interface TextShape {
+  kind: 'text';
+  text: string;
+  /** Where its baseline starts. */
+  origin: Point<'page'>;
+  turn: Turn;
+  fontSize: number;
+  color: string;
+  bounds: Rect<'page'>;
+  words: Word[];
+}

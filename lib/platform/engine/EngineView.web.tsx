@@ -1,0 +1,2 @@
+/** A browser starts workers by itself. */
+export const EngineView = () => null;

@@ -1,0 +1,3 @@
+import type { NewId } from './types';
+
+export const newId = ((): string => crypto.randomUUID()) satisfies NewId;

@@ -1,0 +1,2 @@
+/** A random UUID from the system's secure generator. */
+export type NewId = () => string;

@@ -1,0 +1,3 @@
+import type { DeviceLocales } from './types';
+
+export const deviceLocales = (() => navigator.languages) satisfies DeviceLocales;

@@ -1,0 +1,12 @@
+import { defineConfig } from '@playwright/test';
+import { chromiumOptions } from './scripts/chromium';
+
+export default defineConfig({
+  testDir: 'e2e',
+  timeout: 180_000,
+  expect: { timeout: 45_000 },
+  fullyParallel: true,
+  forbidOnly: !!process.env.CI,
+  reporter: 'list',
+  use: { launchOptions: chromiumOptions(), actionTimeout: 45_000, locale: 'en-GB', screenshot: 'only-on-failure' },
+});
