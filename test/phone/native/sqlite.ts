@@ -1,5 +1,5 @@
 // expo-sqlite's native module, over real SQLite.
-jest.mock('expo-sqlite/build/SQLiteDevToolsClient');
+jest.mock('../../../node_modules/expo-sqlite/src/SQLiteDevToolsClient');
 
 class NativeStatement {
   source = '';
