@@ -24,6 +24,7 @@ const database = drizzle(
     const rows = await connection.query(sql, parameters);
     return { rows: method === 'get' ? rows[0] : rows };
   },
+  undefined,
   { casing: 'snake_case' },
 );
 
