@@ -1,0 +1,3 @@
+import type { CopyText } from './types';
+
+export const copyText = ((text) => navigator.clipboard.writeText(text)) satisfies CopyText;
