@@ -1,0 +1,37 @@
+import { eq } from 'drizzle-orm';
+import type { Page, PhotoSource } from '@/lib/model/page';
+import { Problem } from '@/lib/model/problem';
+import { insertDocument, patchDocument, selectDocument } from '../library/documents';
+import { appendPages, selectPage } from '../library/pages';
+import { write, type Database } from '../storage/database';
+import { releaseFiles } from '../storage/storedFiles';
+import { pages } from '../storage/tables';
+import { selectDraftId } from './draft';
+
+/** Where a new page goes. With neither field, it goes to the end of the draft. */
+export interface Destination {
+  documentId?: string;
+  /** A page of that document, whose place the new one takes. */
+  replacing?: string;
+}
+
+async function openDocument(db: Database, documentId?: string) {
+  if (!documentId) return (await selectDraftId(db)) ?? (await insertDocument(db, { isDraft: true })).id;
+  if (!(await selectDocument(db, documentId))) throw new Problem('capture.documentGone');
+  await patchDocument(db, documentId);
+  return documentId;
+}
+
+/** Makes a stored photo a page, in one transaction: a retake that fails leaves the old page as it was. */
+export async function storePage(source: PhotoSource, { documentId, replacing }: Destination): Promise<Page> {
+  const { page, replaced } = await write(async (db) => {
+    const [page] = await appendPages(db, await openDocument(db, documentId), [source]);
+    const replaced = replacing ? await selectPage(db, replacing) : null;
+    if (replaced?.documentId !== page.documentId) return { page };
+    await db.delete(pages).where(eq(pages.id, replaced.id));
+    await db.update(pages).set({ position: replaced.position }).where(eq(pages.id, page.id));
+    return { page: { ...page, position: replaced.position }, replaced };
+  });
+  if (replaced) await releaseFiles([replaced]);
+  return page;
+}
