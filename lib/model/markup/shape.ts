@@ -11,16 +11,19 @@ export interface PathShape {
   color: string;
   /** Tints what is under it and leaves dark text dark. */
   multiply?: boolean;
+  opacity?: number;
   bounds: Rect<'page'>;
 }
 
-/** One run of Inter Regular, on one line. */
+/** One run of Inter Regular, on one line, without kerning or ligatures. */
 export interface TextShape {
   kind: 'text';
   text: string;
   /** Where its baseline starts. */
   origin: Point<'page'>;
   turn: Turn;
+  /** Its length along the baseline. An estimate where it holds characters that Inter lacks. */
+  width: number;
   fontSize: number;
   color: string;
   bounds: Rect<'page'>;

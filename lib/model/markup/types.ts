@@ -1,6 +1,8 @@
+import type { FormField } from '../formField';
 import type { Point, Rect, Turn } from '../geometry';
 
 export interface InkPoint extends Point<'page'> {
+  /** From 0 to 1. At 0.5 the line has its stroke's width. */
   pressure: number;
 }
 
@@ -9,7 +11,7 @@ interface Common {
   pageId: string;
   /** #RRGGBB */
   color: string;
-  /** Also the stacking order. */
+  /** Also the stacking order within its layer. */
   createdAt: number;
 }
 
@@ -54,8 +56,22 @@ export interface FormFill extends Common {
   look: 'text' | 'tick' | 'cross' | 'dot';
   content: string;
   fontSize: number;
-  /** The imported PDF's own field that this fills, with the value to give it. */
-  field?: { name: string; widgetId: string; value: string };
+  /** Set where it fills one of an imported PDF's own fields. It then stays where that field is. */
+  field?: FilledField;
+}
+
+export interface FilledField extends Partial<Pick<FormField, 'align' | 'multiline'>> {
+  name: string;
+  widgetId: string;
+  /** The value to give the field: '' clears it. */
+  value: string;
+  /** The number of boxes of a comb field. */
+  cells?: number;
+  /** The file shows a value of its own in this widget, which is painted over. */
+  replaces?: boolean;
 }
 
 export type Markup = Ink | Highlight | TextNote | PlacedSignature | Redaction | FormFill;
+
+/** A markup before it has an id and a place in the stack. */
+export type Draft<M extends Markup = Markup> = M extends Markup ? Omit<M, 'id' | 'createdAt'> : never;
