@@ -6,8 +6,8 @@ const font = create(readFileSync('node_modules/@expo-google-fonts/inter/400Regul
 const runs: Record<number, string> = {};
 let [first, previous] = [0, -2];
 for (const code of [...font.characterSet].sort((a, b) => a - b)) {
-  if (code < 32 || font.glyphForCodePoint(code).id === 0) continue;
-  const { advanceWidth } = font.glyphForCodePoint(code);
+  const { id, advanceWidth } = font.glyphForCodePoint(code)!;
+  if (code < 32 || id === 0) continue;
   if (code === previous + 1) runs[first] += ` ${advanceWidth}`;
   else runs[(first = code)] = `${advanceWidth}`;
   previous = code;
