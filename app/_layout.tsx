@@ -3,6 +3,7 @@ import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { PaywallHost } from '@/components/pro/PaywallHost';
 import { LaunchGate } from '@/components/shell/LaunchGate';
 import { Notices } from '@/components/shell/Notices';
 import { usePalette, useScheme } from '@/components/usePalette';
@@ -21,7 +22,9 @@ export default function RootLayout() {
         <QueryClientProvider client={queryClient}>
           <LaunchGate>
             <Notices>
-              <Stack screenOptions={{ headerShown: false, contentStyle: background }} />
+              <PaywallHost>
+                <Stack screenOptions={{ headerShown: false, contentStyle: background }} />
+              </PaywallHost>
             </Notices>
           </LaunchGate>
         </QueryClientProvider>

@@ -12,13 +12,15 @@ interface Props {
   onPress(): unknown;
   look?: 'filled' | 'outlined' | 'plain' | 'danger';
   icon?: IconName;
+  /** What a screen reader adds to the label. */
+  hint?: string;
   /** Shown after the label, such as a lock badge. */
   badge?: ReactNode;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Button({ label, onPress, look = 'filled', icon, badge, disabled, style }: Props) {
+export function Button({ label, onPress, look = 'filled', icon, hint, badge, disabled, style }: Props) {
   const palette = usePalette();
   const [busy, setBusy] = useState(false);
   const tone = ({ filled: 'onPrimary', outlined: 'link', plain: 'link', danger: 'danger' } as const)[look];
@@ -37,7 +39,13 @@ export function Button({ label, onPress, look = 'filled', icon, badge, disabled,
   }
 
   return (
-    <Touchable label={label} onPress={press} disabled={disabled || busy} style={[styles.button, surface, style]}>
+    <Touchable
+      label={label}
+      accessibilityHint={hint}
+      onPress={press}
+      disabled={disabled || busy}
+      style={[styles.button, surface, style]}
+    >
       {icon && <Icon name={icon} size={20} color={palette[tone]} />}
       <Text variant="strong" tone={tone} centred style={styles.label}>
         {label}

@@ -1,5 +1,7 @@
 import { create } from 'zustand';
+import { photoPicker } from '@/lib/platform/photoPicker';
 import { session } from '@/lib/platform/session';
+import { startPro } from './pro/purchases';
 import { followLanguageSetting } from './settings/language';
 import { openLibrary } from './storage/openLibrary';
 
@@ -12,6 +14,8 @@ async function open() {
   await session.claimLibrary(() => useLaunch.setState({ state: 'openElsewhere' }));
   await openLibrary();
   void session.keepStorage();
+  startPro();
+  photoPicker.clearLeftovers();
 }
 
 let launched: Promise<void> | undefined;

@@ -1,8 +1,9 @@
+import { isErased } from '@/lib/model/cleanup';
 import type { Page } from '@/lib/model/page';
 import type { PageContent } from '@/lib/model/pageContent';
 import { splitByRedaction } from '@/lib/model/redaction/coverage';
 import { markups as markupsTable, selectMarkups } from '../markup/storage';
-import { read, type Database } from '../storage/database';
+import { onWrite, read, type Database } from '../storage/database';
 import { liveQuery } from '../storage/liveQueries';
 import { pageTexts } from '../storage/tables';
 import { selectPages } from './pages';
@@ -11,7 +12,9 @@ import { selectAllWords } from './pageText';
 export async function selectPageContent(db: Database, page: Page): Promise<PageContent> {
   const markups = await selectMarkups(db, page);
   const { words, recognised } = await selectAllWords(db, page);
-  const { visible, hidden } = splitByRedaction(words, markups);
+  const { source } = page;
+  const onPaper = source.kind === 'photo' ? words.filter((word) => !isErased(word, source)) : words;
+  const { visible, hidden } = splitByRedaction(onPaper, markups);
   return { page, markups, words: visible, hiddenWords: hidden, recognised };
 }
 
@@ -27,3 +30,5 @@ export const pageContentQuery = (page: Page) =>
   liveQuery(['pageContent', page.id, page.revision], [markupsTable, pageTexts], () =>
     read((db) => selectPageContent(db, page)),
   );
+
+export const onMarkupChange = (listener: () => void) => onWrite((tables) => tables.has('markups') && listener());
