@@ -1,0 +1,25 @@
+import { drawObject, type PDFDocument } from '@cantoo/pdf-lib';
+import type { Bytes } from '@/lib/model/bytes';
+import type { PagePlan } from '@/lib/model/exportPlan';
+import { shapesOf } from '@/lib/model/markup';
+import { sizeOf } from '@/lib/model/page';
+import { drawLayers } from '../picture/drawLayers';
+import { Drawing } from './drawing';
+import type { MarkupWriter } from './markup/markupWriter';
+
+/** Adds a page that is made of a picture, its words and its markup, and of nothing else. */
+export async function addPicturePage(pdf: PDFDocument, plan: PagePlan, layers: Bytes, writer: MarkupWriter) {
+  const size = sizeOf(plan);
+  const page = pdf.addPage([size.width, size.height]);
+  drawLayers(pdf, page, layers);
+
+  const redactions = plan.markups.filter(({ kind }) => kind === 'redaction');
+  const others = plan.markups.filter(({ kind }) => kind !== 'redaction');
+  const drawing = new Drawing(pdf.context);
+  writer.drawWords(drawing, plan.words);
+  await writer.drawShapes(drawing, others.flatMap(shapesOf), { size, redactions });
+  await writer.drawShapes(drawing, redactions.flatMap(shapesOf), { size, redactions: [] });
+  if (drawing.isEmpty) return;
+  const form = drawing.toForm([1, 0, 0, -1, 0, size.height], [0, 0, size.width, size.height]);
+  page.pushOperators(drawObject(page.node.newXObject('Overlay', form)));
+}
