@@ -1,3 +1,4 @@
+import * as capture from './capture/operations';
 import * as exporting from './export/operations';
 import * as paperwork from './paperwork/operations';
 import * as pdf from './pdf/operations';
@@ -6,7 +7,7 @@ import * as picture from './picture/operations';
 import * as reading from './reading/operations';
 
 /** Everything the app can ask of the engine. Each takes `(input, context)` and deals in plain data and bytes. */
-export const operations = { ...photo, ...picture, ...reading, ...pdf, ...exporting, ...paperwork };
+export const operations = { ...capture, ...photo, ...picture, ...reading, ...pdf, ...exporting, ...paperwork };
 
 type Operations = typeof operations;
 export type OperationName = keyof Operations;

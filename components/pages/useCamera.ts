@@ -30,6 +30,7 @@ export function useCamera(viewport: Size, columnHeight: number, start: Camera, f
   const zoom = useSharedValue(start.zoom);
   const pinching = useSharedValue(false);
   const held = useSharedValue(false);
+  const focusOrigin = useSharedValue({ x: 0, y: 0 });
   const requested = useSharedValue(start);
   const [drawn, setDrawn] = useState(start);
   const { width, height } = viewport;
@@ -94,10 +95,16 @@ export function useCamera(viewport: Size, columnHeight: number, start: Camera, f
         y.set(withDecay({ velocity: velocityY, clamp: allowed.y }));
       });
     const pinch = Gesture.Pinch()
+      .onTouchesDown(({ allTouches: [touch] }) => {
+        // In a browser the focus is measured from the window, on phones from the view.
+        if (process.env.EXPO_OS === 'web')
+          focusOrigin.set({ x: touch.absoluteX - touch.x, y: touch.absoluteY - touch.y });
+      })
       .onStart(() => pinching.set(true))
       .onChange(({ scaleChange, focalX, focalY, numberOfPointers }) => {
         // The focus jumps to the finger that is left as the other lifts.
-        if (numberOfPointers !== 1) zoomBy(scaleChange, { x: focalX, y: focalY });
+        if (numberOfPointers !== 1)
+          zoomBy(scaleChange, { x: focalX - focusOrigin.get().x, y: focalY - focusOrigin.get().y });
       })
       .onFinalize(() => pinching.set(false));
 
@@ -109,7 +116,7 @@ export function useCamera(viewport: Size, columnHeight: number, start: Camera, f
       now: (): Camera => ({ x: x.get(), y: y.get(), zoom: zoom.get() }),
       hold: (still: boolean) => held.set(still),
     };
-  }, [width, height, columnHeight, fingersToPan, x, y, zoom, pinching, held]);
+  }, [width, height, columnHeight, fingersToPan, x, y, zoom, pinching, held, focusOrigin]);
 
   return { controls, drawn, style };
 }
