@@ -6,7 +6,7 @@ import { reframing } from '@/lib/model/markup/motion';
 import type { Markup } from '@/lib/model/markup/types';
 import { frameOf, type Page } from '@/lib/model/page';
 import type { Database } from '../storage/database';
-import { json } from '../storage/tables';
+import { json, pages } from '../storage/tables';
 
 export const markups = sqliteTable('markups', {
   id: text().primaryKey(),
@@ -22,7 +22,7 @@ export type MarkupRow = typeof markups.$inferSelect;
 
 const ROWS_PER_STATEMENT = 500;
 
-export const inBatches = <T>(items: T[]) =>
+const inBatches = <T>(items: T[]) =>
   Array.from({ length: Math.ceil(items.length / ROWS_PER_STATEMENT) }, (_, i) =>
     items.slice(i * ROWS_PER_STATEMENT, (i + 1) * ROWS_PER_STATEMENT),
   );
@@ -43,6 +43,12 @@ export async function selectMarkups(db: Database, page: Page): Promise<Markup[]>
   const rows = await db.select().from(markups).where(eq(markups.pageId, page.id));
   return rows.map((row) => fromRow(row, page)).sort(byStacking);
 }
+
+export const selectDocumentRows = (db: Database, documentId: string): Promise<MarkupRow[]> =>
+  db
+    .select()
+    .from(markups)
+    .where(inArray(markups.pageId, db.select({ id: pages.id }).from(pages).where(eq(pages.documentId, documentId))));
 
 export async function insertRows(db: Database, rows: MarkupRow[]) {
   for (const batch of inBatches(rows)) await db.insert(markups).values(batch).onConflictDoNothing();

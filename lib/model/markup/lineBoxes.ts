@@ -1,7 +1,7 @@
 import { inflate, unionOf, type Rect } from '../geometry';
 import { linesOf, type Word } from '../word';
 
-const isSideways = (word: Word) => (word.turn ?? 0) % 2 === 1;
+export const isSideways = (word: Word) => (word.turn ?? 0) % 2 === 1;
 export const thicknessOf = (word: Word) => (isSideways(word) ? word.box.width : word.box.height);
 
 /** One band for each line that the words lie on, a little larger than their letters. */

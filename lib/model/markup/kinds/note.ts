@@ -3,11 +3,14 @@ import { LINE_HEIGHT, widthOf } from '../text/metrics';
 import { textShapes } from '../text/textShapes';
 import { innerSize, rectIn } from '../text/turnedBox';
 import { wrap } from '../text/wrap';
-import type { FormFill, TextNote } from '../types';
+import type { FormFill, Markup, TextNote } from '../types';
 import type { Kind } from './kind';
 
-/** Text that the user placed freely. */
+/** Text that the user typed. */
 export type Note = TextNote | FormFill;
+
+export const isNote = (markup: Markup): markup is Note =>
+  markup.kind === 'text' || (markup.kind === 'formFill' && markup.look === 'text');
 
 export function noteShapes(note: Note) {
   const lines = wrap(note.content, note.fontSize, innerSize(note).width);
