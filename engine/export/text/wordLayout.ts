@@ -33,8 +33,13 @@ export function turnPoint({ x, y }: Point<'page'>, quarters: number): Point<'pag
 }
 
 function asDrawn(text: string) {
-  const clean = text.normalize('NFC').replace(/\p{Cc}/gu, '');
-  return [...(RIGHT_TO_LEFT.test(clean) ? clean.match(LEFT_TO_RIGHT_RUN)!.reverse().join('') : clean)];
+  const composed = text.normalize('NFC');
+  return [...(RIGHT_TO_LEFT.test(composed) ? composed.match(LEFT_TO_RIGHT_RUN)!.reverse().join('') : composed)];
+}
+
+function splitAtSpaces(word: Word): Word[] {
+  const parts = word.text.match(/[^\s\p{Cc}]+/gu) ?? [];
+  return parts.map((text) => ({ ...word, text, looseBox: word.looseBox || parts.length > 1 }));
 }
 
 /** Words that were all given their line's box share it out by their lengths. */
@@ -79,7 +84,7 @@ function setRun(run: Word[], turn: Turn): SetWord[] {
 
 /** Lays each word over its box, so that readers find the same words, spaces and lines. */
 export function setWords(words: Word[]): SetWord[] {
-  const writable = words.filter(({ text, box }) => /[^\s\p{Cc}]/u.test(text) && box.width > 0 && box.height > 0);
+  const writable = words.filter(({ box }) => box.width > 0 && box.height > 0).flatMap(splitAtSpaces);
   return linesOf(writable).flatMap((line) =>
     [...new Set(line.map((word) => word.turn ?? 0))].flatMap((turn) =>
       setRun(
