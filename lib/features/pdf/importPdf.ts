@@ -1,6 +1,6 @@
 import type { Bytes } from '@/lib/model/bytes';
 import { Problem } from '@/lib/model/problem';
-import { documentPicker } from '@/lib/platform/documentPicker';
+import { MOST_PDF_MEGABYTES } from '@/lib/platform/documentPicker/limit';
 import { files } from '@/lib/platform/files';
 import { callEngine } from '../engine/callEngine';
 import { insertDocument } from '../library/documents';
@@ -9,7 +9,7 @@ import { write } from '../storage/database';
 import { storeSource } from '../storage/storedFiles';
 
 export function checkPdfSize(byteCount: number) {
-  const megabytes = documentPicker.mostMegabytes;
+  const megabytes = MOST_PDF_MEGABYTES;
   if (byteCount === 0) throw new Problem('pdf.empty');
   if (byteCount > megabytes * 2 ** 20) throw new Problem('pdf.tooLarge', { megabytes });
 }

@@ -7,7 +7,6 @@ function remove(entry: File | Directory) {
 }
 
 export const documentPicker = {
-  mostMegabytes: 60,
   async pickPdfs() {
     const { assets } = await getDocumentAsync({ type: 'application/pdf', multiple: true, copyToCacheDirectory: true });
     return (assets ?? []).map(({ name, uri }): PdfFile => {

@@ -2,7 +2,6 @@ import { getDocumentAsync } from 'expo-document-picker';
 import type { DocumentPicker, PdfFile } from './types';
 
 export const documentPicker = {
-  mostMegabytes: 200,
   async pickPdfs() {
     const { assets } = await getDocumentAsync({ type: ['application/pdf', '.pdf'], multiple: true, base64: false });
     return (assets ?? []).map(({ name, file, uri }): PdfFile => ({

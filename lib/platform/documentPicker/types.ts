@@ -11,8 +11,6 @@ export interface PdfFile {
 }
 
 export interface DocumentPicker {
-  /** The largest PDF that this kind of device takes. */
-  mostMegabytes: number;
   /** None if the user cancels. */
   pickPdfs(): Promise<PdfFile[]>;
   /** Removes the temporary copies that a crash left behind. Only safe at launch. */

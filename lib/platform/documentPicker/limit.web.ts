@@ -1,0 +1,1 @@
+export const MOST_PDF_MEGABYTES: number = 200;
