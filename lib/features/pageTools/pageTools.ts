@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { i18n } from '@/lib/i18n';
 import type { Document } from '@/lib/model/document';
 import type { Page } from '@/lib/model/page';
@@ -42,11 +42,10 @@ async function copyInto(db: Database, documentId: string, pages: Page[]) {
   return documentId;
 }
 
-/** Puts these pages in this document, in this order. */
 async function arrange(db: Database, documentId: string, pageIds: string[]) {
   await db
     .update(pagesTable)
-    .set({ documentId, position: sql`wanted.key` })
+    .set({ position: sql`wanted.key` })
     .from(sql`json_each(${JSON.stringify(pageIds)}) AS wanted`)
     .where(sql`${pagesTable.id} = wanted.value`);
   await patchDocument(db, documentId);
@@ -89,11 +88,12 @@ export const duplicatePages = (documentId: string, pageIds: string[]) =>
 export const splitDocument = (documentId: string, firstPageId: string) =>
   runTool(async (db) => {
     const { document, pages } = await load(db, documentId);
-    const order = pages.map(({ id }) => id);
-    const at = order.indexOf(firstPageId);
+    const at = pages.findIndex(({ id }) => id === firstPageId);
     if (at < 1) throw new Problem('pageTools.splitNeedsTwo');
-    const second = await insertDerived(db, [document], 'split');
-    await arrange(db, second, order.slice(at));
+    // Sync relies on a page never changing its document, so moving is copying and removing.
+    const moved = pages.slice(at);
+    const second = await copyInto(db, await insertDerived(db, [document], 'split'), moved);
+    for (const { id } of moved) await db.delete(pagesTable).where(eq(pagesTable.id, id));
     await patchDocument(db, documentId);
     return second;
   });
