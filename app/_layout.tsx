@@ -3,6 +3,7 @@ import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { LockGate } from '@/components/lock/LockGate';
 import { PaywallHost } from '@/components/pro/PaywallHost';
 import { LaunchGate } from '@/components/shell/LaunchGate';
 import { Notices } from '@/components/shell/Notices';
@@ -21,11 +22,13 @@ export default function RootLayout() {
       <KeyboardProvider>
         <QueryClientProvider client={queryClient}>
           <LaunchGate>
-            <Notices>
-              <PaywallHost>
-                <Stack screenOptions={{ headerShown: false, contentStyle: background }} />
-              </PaywallHost>
-            </Notices>
+            <LockGate>
+              <Notices>
+                <PaywallHost>
+                  <Stack screenOptions={{ headerShown: false, contentStyle: background }} />
+                </PaywallHost>
+              </Notices>
+            </LockGate>
           </LaunchGate>
         </QueryClientProvider>
       </KeyboardProvider>

@@ -1,5 +1,6 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useRef } from 'react';
+import { isLocked } from '@/lib/features/lock/lock';
 import { desktopInput } from '@/lib/platform/desktopInput';
 import type { KeyPress } from '@/lib/platform/desktopInput/types';
 
@@ -7,5 +8,5 @@ import type { KeyPress } from '@/lib/platform/desktopInput/types';
 export function useKeys(listener: (press: KeyPress) => boolean) {
   const latest = useRef(listener);
   useEffect(() => void (latest.current = listener));
-  useFocusEffect(useCallback(() => desktopInput.onKey((press) => latest.current(press)), []));
+  useFocusEffect(useCallback(() => desktopInput.onKey((press) => !isLocked() && latest.current(press)), []));
 }

@@ -3,21 +3,19 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { scanSample } from '@/lib/features/capture/scanPhotos';
-import { attempt } from '@/lib/features/notices/notices';
 import { messageOf } from '@/lib/i18n/messageOf';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { ResumeScanBanner } from '../capture/ResumeScanBanner';
 import { EmptyState } from '../EmptyState';
 import { column, Screen } from '../Screen';
+import { SearchHint } from '../search/SearchHint';
 import { space } from '../theme';
 import type { ViewerTarget } from '../viewer/Viewer';
-import { deleteWithUndo } from './deleteWithUndo';
-import { DocumentRow } from './DocumentRow';
 import { ImportSheet, reviewScan } from './ImportSheet';
+import { LibraryRow } from './LibraryRow';
 import { SearchBar } from './SearchBar';
 import { SortButton } from './SortButton';
-import { SwipeToDelete } from './SwipeToDelete';
 import { useShownDocuments } from './useShownDocuments';
 
 export function LibraryList({ openId, onOpen }: { openId?: string; onOpen(target: ViewerTarget): void }) {
@@ -89,27 +87,11 @@ export function LibraryList({ openId, onOpen }: { openId?: string; onOpen(target
         ListHeaderComponent={
           <>
             {error && <Banner kind="error" message={messageOf(error)} />}
-            {!searching && <ResumeScanBanner />}
+            {searching ? <SearchHint /> : <ResumeScanBanner />}
           </>
         }
         ListEmptyComponent={rows && nothing}
-        renderItem={({ item: { summary, hit } }) => {
-          const remove = () => void attempt(() => deleteWithUndo(summary.id));
-          return (
-            <SwipeToDelete onDelete={remove}>
-              {(unlessSwiping) => (
-                <DocumentRow
-                  summary={summary}
-                  snippet={hit?.snippet}
-                  selected={summary.id === openId}
-                  onPress={unlessSwiping(() => onOpen({ id: summary.id, page: hit?.pageId, find: hit?.word }))}
-                  accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
-                  onAccessibilityAction={remove}
-                />
-              )}
-            </SwipeToDelete>
-          );
-        }}
+        renderItem={({ item }) => <LibraryRow {...item} selected={item.summary.id === openId} onOpen={onOpen} />}
       />
       {importing && <ImportSheet onOpen={(id) => onOpen({ id })} onClose={() => setImporting(false)} />}
     </Screen>

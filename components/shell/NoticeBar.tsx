@@ -11,7 +11,7 @@ import { usePalette } from '../usePalette';
 
 const SHOWN_MS = 6000;
 /** Clear of a screen's bottom bar. */
-const RAISED = 88;
+const RAISED = 128;
 
 export function NoticeBar() {
   const { t } = useTranslation();

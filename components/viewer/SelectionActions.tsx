@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { highlightWords, redactWords } from '@/lib/features/markup/addMarkups';
+import { mayEdit } from '@/lib/features/markup/signedPdf';
 import { notify } from '@/lib/features/notices/notices';
 import { copySelection, selectedWords, type Selection } from '@/lib/features/viewer/selection';
 import { Button } from '../Button';
@@ -17,6 +18,7 @@ export function SelectionActions({ selection, onDone }: { selection: Selection; 
   }
 
   const mark = (add: typeof highlightWords) => async () => {
+    if (!(await mayEdit(selection.page.documentId))) return;
     await add(selection.page, selectedWords(selection));
     onDone();
   };

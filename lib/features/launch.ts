@@ -2,6 +2,9 @@ import { create } from 'zustand';
 import { photoPicker } from '@/lib/platform/photoPicker';
 import { session } from '@/lib/platform/session';
 import { startPro } from './pro/purchases';
+import { attempt } from './notices/notices';
+import { startIndexing } from './search/searchIndex';
+import { purgeExpired } from './trash/trash';
 import { followLanguageSetting } from './settings/language';
 import { openLibrary } from './storage/openLibrary';
 
@@ -15,6 +18,8 @@ async function open() {
   await openLibrary();
   void session.keepStorage();
   startPro();
+  startIndexing();
+  await attempt(purgeExpired);
   photoPicker.clearLeftovers();
 }
 

@@ -2,7 +2,7 @@ import { eq } from 'drizzle-orm';
 import type { Category, Document } from '@/lib/model/document';
 import type { Page } from '@/lib/model/page';
 import { newId } from '@/lib/platform/ids';
-import { read, write, type Database } from '../storage/database';
+import { forgetDeleted, read, write, type Database } from '../storage/database';
 import { liveQuery } from '../storage/liveQueries';
 import { releaseFiles } from '../storage/storedFiles';
 import { documents } from '../storage/tables';
@@ -64,4 +64,5 @@ export async function purgeDocuments(ids: string[]) {
     return found.flat();
   });
   await releaseFiles(former);
+  await forgetDeleted();
 }
