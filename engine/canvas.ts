@@ -1,5 +1,5 @@
 import type { Bytes } from '@/lib/model/bytes';
-import type { Size } from '@/lib/model/geometry';
+import type { Rect, Size } from '@/lib/model/geometry';
 import type { Raster } from './raster';
 
 export type Canvas = OffscreenCanvasRenderingContext2D;
@@ -16,6 +16,15 @@ export function createCanvas({ width, height }: Size): Canvas {
 export function canvasOf(raster: Raster): Canvas {
   const canvas = createCanvas(raster);
   canvas.putImageData(new ImageData(raster.data, raster.width, raster.height), 0, 0);
+  return canvas;
+}
+
+/** The raster, or a part of it, smoothly scaled to a size. */
+export function resized(raster: Raster, size: Size, part?: Rect<'pixel'>): Canvas {
+  const { x, y, width, height } = part ?? { x: 0, y: 0, width: raster.width, height: raster.height };
+  const canvas = createCanvas(size);
+  canvas.imageSmoothingQuality = 'high';
+  canvas.drawImage(canvasOf(raster).canvas, x, y, width, height, 0, 0, size.width, size.height);
   return canvas;
 }
 

@@ -1,22 +1,53 @@
 import type { Bytes } from '@/lib/model/bytes';
 import { scaleRect, type Rect, type Size } from '@/lib/model/geometry';
-import { canvasOf, encodeJpeg } from '../canvas';
+import { shrunkTo } from '@/lib/model/photoFile';
+import { canvasOf, encodeJpeg, resized } from '../canvas';
 import type { Raster } from '../raster';
-import { blackedOut } from './blackout';
-import { packLayers } from './layers/container';
+import { blanked, pixelsUnder } from './blackout';
+import { packLayers, type Encoded, type Layers } from './layers/container';
+import { separate } from './layers/separate';
+import type { Placed } from './layers/underlay';
+
+const QUALITY = { whole: 0.7, wash: 0.55, picture: 0.65, inkColour: 0.7 };
+/** A4 at about 220 dpi. */
+const MOST_WHOLE_PIXELS = 4_500_000;
 
 export interface LayerOptions {
   /** The page's size in points. */
   size: Size;
   blackouts: Rect<'page'>[];
+  /** Keep the page as one photograph, with nothing cleaned away. */
+  whole?: boolean;
+}
+
+async function jpegOf(raster: Raster, quality: number): Promise<Encoded> {
+  const { width, height } = shrunkTo(raster, MOST_WHOLE_PIXELS);
+  const canvas = width === raster.width ? canvasOf(raster) : resized(raster, { width, height });
+  return { width: canvas.canvas.width, height: canvas.canvas.height, bytes: await encodeJpeg(canvas, quality) };
 }
 
 /** The page as the few small images that `drawLayers` puts into a PDF. The raster is left as it is. */
-export async function encodeLayers(raster: Raster, { size, blackouts }: LayerOptions): Promise<Bytes> {
-  const bytes = await encodeJpeg(canvasOf(blackedOut(raster, size, blackouts)), 0.7);
-  const place = { x: 0, y: 0, width: 1, height: 1 };
-  return packLayers({
-    images: [{ kind: 'jpeg', width: raster.width, height: raster.height, place, bytes }],
-    blackouts: blackouts.map((box) => scaleRect(box, 1 / size.width, 1 / size.height)),
-  });
+export async function encodeLayers(raster: Raster, { size, blackouts, whole }: LayerOptions): Promise<Bytes> {
+  const hidden = blackouts.map((box) => pixelsUnder(box, size, raster)).filter((box) => box.width * box.height > 0);
+  const page = blanked(raster, hidden);
+  const parts = whole ? null : separate(page);
+
+  const placeOf = (pixels: Rect<'pixel'>) => scaleRect<'fraction'>(pixels, 1 / page.width, 1 / page.height);
+  const layers: Layers = { pictures: [], blackouts: hidden.map(placeOf) };
+  async function add(pictures: Placed[], quality: number) {
+    for (const picture of pictures) {
+      layers.pictures.push({ ...(await jpegOf(picture.raster, quality)), place: placeOf(picture.covers) });
+    }
+  }
+  if (!parts) {
+    await add([{ raster: page, covers: { x: 0, y: 0, width: page.width, height: page.height } }], QUALITY.whole);
+    return packLayers(layers);
+  }
+  await add(parts.wash, QUALITY.wash);
+  await add(parts.pictures, QUALITY.picture);
+  if (parts.ink) {
+    const { colour } = parts.ink;
+    layers.ink = { ...parts.ink, colour: Array.isArray(colour) ? colour : await jpegOf(colour, QUALITY.inkColour) };
+  }
+  return packLayers(layers);
 }

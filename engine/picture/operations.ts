@@ -1,6 +1,6 @@
 import { scaleRect, type Rect } from '@/lib/model/geometry';
 import type { PhotoSource } from '@/lib/model/page';
-import { canvasOf, createCanvas, encodeJpeg } from '../canvas';
+import { encodeJpeg, resized } from '../canvas';
 import type { EngineContext } from '../runtime/context';
 import { encodeLayers } from './encodeLayers';
 import { finishedPage } from './finishedPage';
@@ -15,17 +15,18 @@ export async function renderPhotoPage(
   const { size } = source.frame;
   const shown = region ?? { x: 0, y: 0, ...size };
   const page = await finishedPage(source, context);
-  const from = scaleRect(shown, page.width / size.width, page.height / size.height);
+  const from = scaleRect<'pixel'>(shown, page.width / size.width, page.height / size.height);
   const to = { width: Math.round(width), height: Math.max(1, Math.round((width * shown.height) / shown.width)) };
-  const canvas = createCanvas(to);
-  canvas.imageSmoothingQuality = 'high';
-  canvas.drawImage(canvasOf(page).canvas, from.x, from.y, from.width, from.height, 0, 0, to.width, to.height);
-  return encodeJpeg(canvas, SCREEN_QUALITY);
+  return encodeJpeg(resized(page, to, from), SCREEN_QUALITY);
 }
 
 export async function encodePhotoPage(
   { source, blackouts }: { source: PhotoSource; blackouts: Rect<'page'>[] },
   context: EngineContext,
 ) {
-  return encodeLayers(await finishedPage(source, context), { size: source.frame.size, blackouts });
+  return encodeLayers(await finishedPage(source, context), {
+    size: source.frame.size,
+    blackouts,
+    whole: source.filter === 'original',
+  });
 }

@@ -1,29 +1,31 @@
 import type { Bytes } from '@/lib/model/bytes';
 import type { Rect, Size } from '@/lib/model/geometry';
+import type { Rgb } from '../../raster';
 
-export type Rgb = [number, number, number];
-
-interface Image extends Size {
-  /** Where it lies on the page. */
-  place: Rect<'fraction'>;
+export interface Encoded extends Size {
   bytes: Bytes;
 }
 
-/** A JPEG, or a CCITT Group 4 stencil through which one colour is painted. */
-export type Layer = (Image & { kind: 'jpeg' }) | (Image & { kind: 'stencil'; colour: Rgb });
-
-/** A page's picture: images from bottom to top on white, then black boxes. */
+/** A page's picture, bottom to top, on white. */
 export interface Layers {
-  images: Layer[];
+  /** JPEGs. */
+  pictures: (Encoded & { place: Rect<'fraction'> })[];
+  /** A CCITT Group 4 stencil of the whole page, and the colour or the JPEG that is painted through it. */
+  ink?: Encoded & { colour: Rgb | Encoded };
   blackouts: Rect<'fraction'>[];
 }
 
 const LENGTH_BYTES = 4;
 
-/** The length of a JSON table of contents, that table, then each image's bytes. */
-export function packLayers({ images, blackouts }: Layers): Bytes {
-  const contents = { images: images.map((image) => ({ ...image, bytes: image.bytes.length })), blackouts };
-  const parts = [new TextEncoder().encode(JSON.stringify(contents)), ...images.map((image) => image.bytes)];
+/** The length of a JSON table of contents, that table with each `bytes` as its length, then those bytes in order. */
+export function packLayers(layers: Layers): Bytes {
+  const images: Bytes[] = [];
+  const contents = JSON.stringify(layers, (key, value) => {
+    if (key !== 'bytes') return value;
+    images.push(value);
+    return value.length;
+  });
+  const parts = [new TextEncoder().encode(contents), ...images];
   const packed = new Uint8Array(parts.reduce((length, part) => length + part.length, LENGTH_BYTES));
   new DataView(packed.buffer).setUint32(0, parts[0].length);
   let at = LENGTH_BYTES;
@@ -37,7 +39,6 @@ export function packLayers({ images, blackouts }: Layers): Bytes {
 export function unpackLayers(packed: Bytes): Layers {
   let at = LENGTH_BYTES;
   const take = (length: number) => packed.subarray(at, (at += length));
-  const contentsLength = new DataView(packed.buffer, packed.byteOffset).getUint32(0);
-  const { images, blackouts } = JSON.parse(new TextDecoder().decode(take(contentsLength)));
-  return { images: images.map((image: { bytes: number }) => ({ ...image, bytes: take(image.bytes) })), blackouts };
+  const contents = take(new DataView(packed.buffer, packed.byteOffset).getUint32(0));
+  return JSON.parse(new TextDecoder().decode(contents), (key, value) => (key === 'bytes' ? take(value) : value));
 }

@@ -1,5 +1,6 @@
+import type { Bytes } from '@/lib/model/bytes';
 import type { Rect } from '@/lib/model/geometry';
-import type { PhotoPage } from '@/lib/model/page';
+import type { Page, PhotoPage } from '@/lib/model/page';
 import { files } from '@/lib/platform/files';
 import { callEngine, type CallOptions } from '../engine/callEngine';
 import { derivedFile } from '../storage/storedFiles';
@@ -18,17 +19,14 @@ function fingerprint(blackouts: Rect<'page'>[]) {
     .join('-');
 }
 
-/** The name of a derived file that holds the page's layers, with these boxes blacked out. It is made if missing. */
-export async function storedLayers(page: PhotoPage, blackouts: Rect<'page'>[], options: CallOptions = {}) {
-  const { source } = page;
-  const name = derivedFile(page, `${fingerprint(blackouts)}.layers`);
-  async function make() {
-    if (await files.has(name)) return;
-    const layers = await callEngine('encodePhotoPage', { source, blackouts }, { affinity: source.file, ...options });
-    await files.write(name, layers);
+/** The name of a file derived from the page with these boxes blacked out. It is made if missing. */
+export async function storedOnce(page: Page, blackouts: Rect<'page'>[], what: string, make: () => Promise<Bytes>) {
+  const name = derivedFile(page, `${fingerprint(blackouts)}.${what}`);
+  async function store() {
+    if (!(await files.has(name))) await files.write(name, await make());
   }
   // Another caller's attempt may be cancelled, so each waits for it and then looks for itself.
-  const attempt = (making.get(name) ?? Promise.resolve()).then(make, make);
+  const attempt = (making.get(name) ?? Promise.resolve()).then(store, store);
   making.set(name, attempt);
   try {
     await attempt;
@@ -36,4 +34,12 @@ export async function storedLayers(page: PhotoPage, blackouts: Rect<'page'>[], o
     if (making.get(name) === attempt) making.delete(name);
   }
   return name;
+}
+
+/** The name of the file that holds the page's layers, ready for a PDF. */
+export function storedLayers(page: PhotoPage, blackouts: Rect<'page'>[], options: CallOptions = {}) {
+  const { source } = page;
+  return storedOnce(page, blackouts, 'layers', async () =>
+    callEngine('encodePhotoPage', { source, blackouts }, { affinity: source.file, ...options }),
+  );
 }
