@@ -26,7 +26,7 @@ interface Props extends Omit<TouchableProps, 'label'> {
   selected?: boolean;
 }
 
-const Cover = memo(function Cover({ documentId }: { documentId: string }) {
+export const Cover = memo(function Cover({ documentId }: { documentId: string }) {
   const { data: page } = useLiveQuery(firstPageQuery(documentId));
   return <View style={THUMBNAIL}>{page && <PageThumbnail page={page} {...THUMBNAIL} />}</View>;
 });

@@ -2,6 +2,8 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { scanPickedPhotos } from '@/lib/features/capture/scanPhotos';
+import { importPdfs } from '@/lib/features/pdf/importPdfs';
+import { documentPicker } from '@/lib/platform/documentPicker';
 import { Row } from '../Row';
 import { Section } from '../Section';
 import { Sheet } from '../Sheet';
@@ -20,6 +22,14 @@ export function ImportSheet({ onOpen, onClose }: { onOpen(documentId: string): v
     reviewScan(draftId);
   }
 
+  async function fromPdfs() {
+    const picked = await documentPicker.pickPdfs();
+    setImporting(true);
+    const ids = await importPdfs(picked);
+    onClose();
+    if (picked.length === 1 && ids.length === 1) onOpen(ids[0]);
+  }
+
   return (
     <Sheet title={t('library.import')} onClose={onClose}>
       {importing ? (
@@ -27,6 +37,7 @@ export function ImportSheet({ onOpen, onClose }: { onOpen(documentId: string): v
       ) : (
         <Section>
           <Row icon="image-multiple-outline" accent="green" label={t('library.importPhotos')} onPress={fromPhotos} />
+          <Row icon="file-pdf-box" accent="red" label={t('library.importPdf')} onPress={fromPdfs} />
         </Section>
       )}
     </Sheet>

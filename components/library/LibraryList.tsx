@@ -8,6 +8,7 @@ import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { ResumeScanBanner } from '../capture/ResumeScanBanner';
 import { EmptyState } from '../EmptyState';
+import { TrialBanner } from '../pro/TrialBanner';
 import { column, Screen } from '../Screen';
 import { SearchHint } from '../search/SearchHint';
 import { space } from '../theme';
@@ -88,6 +89,7 @@ export function LibraryList({ openId, onOpen }: { openId?: string; onOpen(target
           <>
             {error && <Banner kind="error" message={messageOf(error)} />}
             {searching ? <SearchHint /> : <ResumeScanBanner />}
+            <TrialBanner />
           </>
         }
         ListEmptyComponent={rows && nothing}

@@ -6,6 +6,7 @@ import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { documentQuery } from '@/lib/features/library/documents';
 import { onMarkupChange } from '@/lib/features/library/pageContent';
 import { pagesQuery } from '@/lib/features/library/pages';
+import { ocrStateQuery } from '@/lib/features/reading/ocrState';
 import type { Selection } from '@/lib/features/viewer/selection';
 import { messageOf } from '@/lib/i18n/messageOf';
 import type { Document } from '@/lib/model/document';
@@ -18,6 +19,7 @@ import { Screen } from '../Screen';
 import { CategorySheet } from './CategorySheet';
 import { DocumentMenu, type ViewerSheet } from './DocumentMenu';
 import { DocumentPages } from './DocumentPages';
+import { RecognitionNotice } from './RecognitionNotice';
 import { SelectionActions } from './SelectionActions';
 
 export interface ViewerTarget {
@@ -44,6 +46,7 @@ function OpenDocument({
 }: Props & { document: Document; pages: Page[] }) {
   const { t } = useTranslation();
   const { id } = document;
+  const { data: ocr } = useLiveQuery(ocrStateQuery(id));
   const [sheet, setSheet] = useState<ViewerSheet | null>(null);
   const [lastSeen, setLastSeen] = useState<Page>();
   const current = pages.find((page) => page.id === (lastSeen?.id ?? target.page)) ?? pages[0];
@@ -53,13 +56,14 @@ function OpenDocument({
   // A selection holds words, which a new redaction may have hidden.
   useEffect(() => onMarkupChange(() => selectionStore.setState(null, true)), [selectionStore]);
 
+  const progress = ocr === 'pending' || ocr === 'done' ? t(`viewer.ocr.${ocr}`) : null;
   const closeSheet = () => setSheet(null);
   return (
     <Screen
       fill
       leading={leading}
       title={document.title}
-      subtitle={[t('common.pages', { count: pages.length })].filter(Boolean).join(' · ')}
+      subtitle={[t('common.pages', { count: pages.length }), progress].filter(Boolean).join(' · ')}
       actions={
         <>
           {actions?.(current)}
@@ -88,6 +92,7 @@ function OpenDocument({
         )
       }
     >
+      {(ocr === 'blockedByTier' || ocr === 'failed') && <RecognitionNotice documentId={id} state={ocr} />}
       <DocumentPages
         pages={pages}
         current={current}

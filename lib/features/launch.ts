@@ -1,8 +1,11 @@
 import { create } from 'zustand';
+import { documentPicker } from '@/lib/platform/documentPicker';
 import { photoPicker } from '@/lib/platform/photoPicker';
 import { session } from '@/lib/platform/session';
 import { startPro } from './pro/purchases';
 import { attempt } from './notices/notices';
+import { startReading } from './reading/queue';
+import { startSync } from './sync/sync';
 import { startIndexing } from './search/searchIndex';
 import { purgeExpired } from './trash/trash';
 import { followLanguageSetting } from './settings/language';
@@ -18,7 +21,10 @@ async function open() {
   await openLibrary();
   void session.keepStorage();
   startPro();
+  startReading();
   startIndexing();
+  startSync();
+  documentPicker.clearLeftovers();
   await attempt(purgeExpired);
   photoPicker.clearLeftovers();
 }

@@ -19,6 +19,7 @@ export const files = {
   },
   read: (name) => fileAt(name).bytes(),
   has: async (name) => fileAt(name).exists,
+  size: async (name) => fileAt(name).size,
   async remove(name) {
     const file = fileAt(name);
     if (file.exists) file.delete();

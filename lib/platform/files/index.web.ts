@@ -1,11 +1,11 @@
-import { Problem } from '@/lib/model/problem';
+import { browserFolder, fileIn, nullOn } from '../folder/browserFolder';
 import type { FileStore } from './types';
 
 const addresses = new Map<string, string>();
 
-const folder = async () => (await navigator.storage.getDirectory()).getDirectoryHandle('files', { create: true });
-const open = async (name: string) => (await (await folder()).getFileHandle(name)).getFile();
-const isNamed = (error: unknown, name: string) => error instanceof DOMException && error.name === name;
+const directory = async () => (await navigator.storage.getDirectory()).getDirectoryHandle('files', { create: true });
+const folder = async () => browserFolder(await directory());
+const open = async (name: string) => fileIn(await directory(), name);
 
 function forgetAddress(name: string) {
   URL.revokeObjectURL(addresses.get(name) ?? '');
@@ -14,31 +14,17 @@ function forgetAddress(name: string) {
 
 export const files = {
   async write(name, bytes) {
-    try {
-      const stream = await (await (await folder()).getFileHandle(name, { create: true })).createWritable();
-      await stream.write(bytes);
-      await stream.close();
-      forgetAddress(name);
-    } catch (error) {
-      throw isNamed(error, 'QuotaExceededError') ? new Problem('common.notEnoughSpace') : error;
-    }
+    await (await folder()).write(name, bytes);
+    forgetAddress(name);
   },
   read: async (name) => new Uint8Array(await (await open(name)).arrayBuffer()),
-  // A file stays empty until its stream is closed.
-  has: (name) =>
-    open(name).then(
-      (file) => file.size > 0,
-      (error) => (isNamed(error, 'NotFoundError') ? false : Promise.reject(error)),
-    ),
+  has: async (name) => !!(await open(name).catch(nullOn('NotFoundError')))?.size,
+  size: async (name) => (await open(name)).size,
   async remove(name) {
     forgetAddress(name);
-    await (await folder()).removeEntry(name).catch((error) => isNamed(error, 'NotFoundError') || Promise.reject(error));
+    await (await folder()).remove(name);
   },
-  async list() {
-    const names = [];
-    for await (const name of (await folder()).keys()) names.push(name);
-    return names;
-  },
+  list: async () => (await folder()).list(),
   async uri(name) {
     const address = addresses.get(name) ?? URL.createObjectURL(await open(name));
     addresses.set(name, address);

@@ -6,6 +6,7 @@ export interface FileStore {
   write(name: string, bytes: Bytes): Promise<void>;
   read(name: string): Promise<Bytes>;
   has(name: string): Promise<boolean>;
+  size(name: string): Promise<number>;
   remove(name: string): Promise<void>;
   list(): Promise<string[]>;
   /** An address that an image view can show. */
