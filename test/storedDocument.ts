@@ -1,3 +1,4 @@
+import { eq } from 'drizzle-orm';
 import { insertDocument } from '@/lib/features/library/documents';
 import { appendPages, selectPages } from '@/lib/features/library/pages';
 import { putPageText } from '@/lib/features/library/pageText';
@@ -5,14 +6,13 @@ import { write, type Database } from '@/lib/features/storage/database';
 import { storeSource } from '@/lib/features/storage/storedFiles';
 import { pages } from '@/lib/features/storage/tables';
 import type { Word } from '@/lib/model/word';
-import { eq } from 'drizzle-orm';
 
 const WORDS_PER_LINE = 8;
 
 const laidOut = (text: string) =>
   text.split(' ').map((word, i): Word<'fraction'> => {
     const line = Math.floor(i / WORDS_PER_LINE);
-    const box = { x: 0.05 + (i % WORDS_PER_LINE) * 0.11, y: 0.05 + line * 0.025, width: 0.08, height: 0.015 };
+    const box = { x: (5 + (i % WORDS_PER_LINE) * 11) / 100, y: (2 + line) / 40, width: 0.08, height: 0.015 };
     return { text: word, box, line, confidence: 1 };
   });
 
