@@ -33,8 +33,8 @@ export function LockRow() {
         icon="fingerprint"
         accent="green"
         label={t('lock.title')}
-        detail={t('lock.detail')}
-        trailing={!on && <ProBadge />}
+        detail={on ? t('lock.detail') : undefined}
+        trailing={!on && <ProBadge compact />}
         onPress={toggle}
       />
       {asking && (

@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { Keyboard, ScrollView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { lockKeys, unlock, useLock } from '@/lib/features/lock/lock';
 import { messageOf } from '@/lib/i18n/messageOf';
 import { Banner } from '../Banner';
@@ -29,23 +29,21 @@ export function LockScreen() {
   }, [inFront, passcode, prompt]);
 
   return (
-    <KeyboardAwareScrollView
-      style={[StyleSheet.absoluteFill, { backgroundColor: palette.page }]}
-      contentContainerStyle={{ flexGrow: 1 }}
-      keyboardShouldPersistTaps="handled"
-    >
-      <EmptyState icon="lock-outline" title={t('lock.locked')}>
-        {!!failure && <Banner kind="error" message={failure} />}
-        {passcode && <PasscodeForm submitLabel={t('lock.unlock')} onSubmit={unlock} />}
-        {!!credential && (
-          <Button
-            look={passcode ? 'outlined' : 'filled'}
-            icon="fingerprint"
-            label={t(passcode ? 'lock.useDevice' : 'lock.unlock')}
-            onPress={prompt}
-          />
-        )}
-      </EmptyState>
-    </KeyboardAwareScrollView>
+    <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, { backgroundColor: palette.page }]}>
+      <ScrollView contentContainerStyle={{ flexGrow: 1 }} keyboardShouldPersistTaps="handled">
+        <EmptyState icon="lock-outline" title={t('lock.locked')}>
+          {!!failure && <Banner kind="error" message={failure} />}
+          {passcode && <PasscodeForm submitLabel={t('lock.unlock')} onSubmit={unlock} />}
+          {!!credential && (
+            <Button
+              look={passcode ? 'outlined' : 'filled'}
+              icon="fingerprint"
+              label={t(passcode ? 'lock.useDevice' : 'lock.unlock')}
+              onPress={prompt}
+            />
+          )}
+        </EmptyState>
+      </ScrollView>
+    </KeyboardAvoidingView>
   );
 }

@@ -17,7 +17,7 @@ import { space } from '../theme';
 import { Benefits } from './Benefits';
 import { usePlan } from './usePlan';
 
-function Checkout({ offer }: { offer: Offer }) {
+function Checkout({ offer, onTrial }: { offer: Offer; onTrial(): void }) {
   const { t } = useTranslation();
   const [waiting, setWaiting] = useState(false);
   const { productId, price, trialDays } = offer;
@@ -25,8 +25,10 @@ function Checkout({ offer }: { offer: Offer }) {
   async function purchase() {
     setWaiting(true);
     const outcome = await buy(productId).finally(() => setWaiting(false));
+    if (outcome !== 'purchased') return;
     // A trial stays on this screen, which offers its reminder.
-    if (outcome === 'purchased' && trialDays === 0) goBack();
+    if (trialDays > 0) onTrial();
+    else goBack();
   }
 
   return (
@@ -53,7 +55,7 @@ export function Paywall({ reason }: { reason?: string }) {
   const offer = offers.find(({ productId }) => productId === chosen);
   const choosing = !plan.isPro || changing;
   const footer = choosing ? (
-    offer && <Checkout offer={offer} />
+    offer && <Checkout offer={offer} onTrial={() => setChanging(false)} />
   ) : (
     <Button label={t('common.done')} onPress={goBack} style={{ flex: 1 }} />
   );
@@ -70,7 +72,6 @@ export function Paywall({ reason }: { reason?: string }) {
           <Button look="plain" label={t('pro.cancelQueued')} onPress={() => queuedPurchase.set(null)} />
         </Banner>
       )}
-      <Benefits />
       {choosing && (
         <Section>
           {offers.map(({ productId, price, trialDays }) => (
@@ -86,6 +87,7 @@ export function Paywall({ reason }: { reason?: string }) {
           ))}
         </Section>
       )}
+      <Benefits />
       {!choosing && plan.source === 'subscription' && (
         <Button look="outlined" label={t('pro.seePlans')} onPress={() => setChanging(true)} />
       )}
