@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { StyleSheet, Text, View, type ViewStyle } from 'react-native';
+import { Platform, StyleSheet, Text, View, type ViewStyle } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { intersectionOf, type Rect } from '@/lib/model/geometry';
 import { kindOf, shapesOf } from '@/lib/model/markup';
@@ -43,8 +43,14 @@ const Line = memo(function Line({ shape, window, scale }: { shape: TextShape } &
   );
 });
 
+interface StratumProps extends LayerProps {
+  layer: Layer;
+  /** Has a browser keep it apart, so that redrawing it repaints nothing beneath. */
+  changesOften?: boolean;
+}
+
 /** The markups of one layer. */
-export const Stratum = memo(function Stratum({ layer, markups, window, scale }: LayerProps & { layer: Layer }) {
+export const Stratum = memo(function Stratum({ layer, markups, window, scale, changesOften }: StratumProps) {
   const shapes = markups
     .filter((markup) => kindOf(markup).layer === layer)
     .flatMap((markup) => shapesOf(markup).map((shape, i) => ({ shape, key: `${markup.id} ${i}` })))
@@ -58,7 +64,13 @@ export const Stratum = memo(function Stratum({ layer, markups, window, scale }: 
     <View
       aria-hidden
       testID={`markup-${layer}`}
-      style={[styles.stratum, size, { left: window.x * scale, top: window.y * scale }, layer === 'tint' && styles.tint]}
+      style={[
+        styles.stratum,
+        size,
+        { left: window.x * scale, top: window.y * scale },
+        layer === 'tint' && styles.tint,
+        changesOften && styles.apart,
+      ]}
     >
       {outlines.length > 0 && (
         <Svg {...size} viewBox={`${window.x} ${window.y} ${window.width} ${window.height}`}>
@@ -82,6 +94,7 @@ export function MarkupLayer(props: LayerProps) {
 
 const styles = StyleSheet.create({
   stratum: { position: 'absolute', overflow: 'hidden', pointerEvents: 'none' },
+  apart: Platform.select<object>({ web: { willChange: 'transform' }, default: {} }),
   tint: { mixBlendMode: 'multiply' },
   line: { position: 'absolute', alignItems: 'flex-start', transformOrigin: 'left top' },
 });

@@ -6,12 +6,14 @@ import {
   useAnimatedStyle,
   useSharedValue,
   withDecay,
+  withTiming,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { clamp, type Point, type Size } from '@/lib/model/geometry';
 import { OVERSCAN, type Camera } from './columnLayout';
 
-const ZOOM = { least: 0.5, most: 8 };
+export const ZOOM = { least: 0.5, most: 8 };
+const GLIDE = { duration: 180 };
 
 /** Where the column's edge may lie. One that is shorter than the viewport is centred across, and starts at the top. */
 function range(content: number, viewport: number, slackBefore: number): [number, number] {
@@ -29,6 +31,7 @@ export function useCamera(viewport: Size, columnHeight: number, start: Camera, f
   const y = useSharedValue(start.y);
   const zoom = useSharedValue(start.zoom);
   const pinching = useSharedValue(false);
+  const heading = useSharedValue<Camera | null>(null);
   const held = useSharedValue(false);
   const focusOrigin = useSharedValue({ x: 0, y: 0 });
   const requested = useSharedValue(start);
@@ -36,7 +39,7 @@ export function useCamera(viewport: Size, columnHeight: number, start: Camera, f
   const { width, height } = viewport;
 
   useAnimatedReaction(
-    () => ({ x: x.get(), y: y.get(), zoom: zoom.get(), pinching: pinching.get() }),
+    () => ({ x: x.get(), y: y.get(), zoom: zoom.get(), pinching: pinching.get() || heading.get() !== null }),
     ({ pinching: inPinch, ...live }) => {
       const last = requested.get();
       const ratio = live.zoom / last.zoom;
@@ -59,15 +62,29 @@ export function useCamera(viewport: Size, columnHeight: number, start: Camera, f
     }
     function stop() {
       'worklet';
+      if (heading.get()) return;
       cancelAnimation(x);
       cancelAnimation(y);
     }
-    function moveTo(to: Camera) {
+    function confined(to: Camera): Camera {
       'worklet';
       const allowed = ranges(to.zoom);
+      return { x: clamp(to.x, allowed.x[0], allowed.x[1]), y: clamp(to.y, allowed.y[0], allowed.y[1]), zoom: to.zoom };
+    }
+    function moveTo(wanted: Camera) {
+      'worklet';
+      const to = confined(wanted);
+      heading.set(null);
       zoom.set(to.zoom);
-      x.set(clamp(to.x, allowed.x[0], allowed.x[1]));
-      y.set(clamp(to.y, allowed.y[0], allowed.y[1]));
+      x.set(to.x);
+      y.set(to.y);
+    }
+    function glideTo(wanted: Camera) {
+      const to = confined(wanted);
+      heading.set(to);
+      x.set(withTiming(to.x, GLIDE));
+      y.set(withTiming(to.y, GLIDE, (arrived) => arrived && heading.set(null)));
+      zoom.set(withTiming(to.zoom, GLIDE));
     }
     function panBy(dx: number, dy: number) {
       'worklet';
@@ -89,7 +106,7 @@ export function useCamera(viewport: Size, columnHeight: number, start: Camera, f
         if (!held.get()) panBy(changeX, changeY);
       })
       .onEnd(({ velocityX, velocityY }) => {
-        if (held.get()) return;
+        if (held.get() || heading.get()) return;
         const allowed = ranges(zoom.get());
         x.set(withDecay({ velocity: velocityX, clamp: allowed.x }));
         y.set(withDecay({ velocity: velocityY, clamp: allowed.y }));
@@ -103,20 +120,24 @@ export function useCamera(viewport: Size, columnHeight: number, start: Camera, f
       .onStart(() => pinching.set(true))
       .onChange(({ scaleChange, focalX, focalY, numberOfPointers }) => {
         // The focus jumps to the finger that is left as the other lifts.
-        if (numberOfPointers !== 1)
+        if (numberOfPointers !== 1 && !held.get())
           zoomBy(scaleChange, { x: focalX - focusOrigin.get().x, y: focalY - focusOrigin.get().y });
       })
       .onFinalize(() => pinching.set(false));
 
     return {
       gestures: [pan, pinch],
+      live: { x, y, zoom },
       moveTo,
+      glideTo,
       panBy,
       zoomBy,
       now: (): Camera => ({ x: x.get(), y: y.get(), zoom: zoom.get() }),
+      /** Where a glide under way will end. */
+      heading: () => heading.get(),
       hold: (still: boolean) => held.set(still),
     };
-  }, [width, height, columnHeight, fingersToPan, x, y, zoom, pinching, held, focusOrigin]);
+  }, [width, height, columnHeight, fingersToPan, x, y, zoom, pinching, heading, held, focusOrigin]);
 
   return { controls, drawn, style };
 }

@@ -1,8 +1,10 @@
-import { bandsOver } from '@/lib/model/markup/lineBoxes';
 import type { Rect } from '@/lib/model/geometry';
-import { wholeOf } from '@/lib/model/page';
+import { wholeOf } from '@/lib/model/markup/pageBounds';
+import { belongsToField } from '@/lib/model/markup/kinds/formFill';
+import type { Page } from '@/lib/model/page';
+import { boxesOver } from '@/lib/model/redaction/boxes';
 import { created, redactionOf } from '../markup/drafts';
-import { AT_REST, rest, select, selectionOf, type Editor, type ToolName } from './editorState';
+import { AT_REST, rest, select, selectionOf, wordsOn, type Editor, type ToolName } from './editorState';
 import { movedWithin } from './handles';
 import { rememberedStyles, type Style, type Styles } from './styles';
 import { restyleTyping } from './typing';
@@ -45,6 +47,17 @@ export async function duplicate(editor: Editor) {
   select(editor, copy.id);
 }
 
+/** Selects the markup after the one last selected, starting on the given page and going round the document. */
+export function selectNext(editor: Editor, from: Page) {
+  const { session, state } = editor;
+  const { pages } = session.store.getState();
+  const all = pages.flatMap(({ id }) => session.on(id)).filter((markup) => !belongsToField(markup));
+  const index = all.findIndex(({ id }) => id === state.getState().lastSelectedId);
+  const next = index < 0 ? (all.find(({ pageId }) => pageId === from.id) ?? all.at(0)) : all[(index + 1) % all.length];
+  if (next) select(editor, next.id);
+  return next;
+}
+
 export function removeSelected(editor: Editor) {
   const selected = selectionOf(editor);
   rest(editor);
@@ -60,7 +73,7 @@ export function redactScribbled(editor: Editor) {
   editor.state.setState({ scribbled: null });
   return redactBoxes(
     editor,
-    bandsOver(scribbled.words).map((rect) => ({ pageId: scribbled.page.id, rect })),
+    boxesOver(scribbled.words, wordsOn(editor, scribbled.page)).map((rect) => ({ pageId: scribbled.page.id, rect })),
   );
 }
 

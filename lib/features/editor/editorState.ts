@@ -25,6 +25,8 @@ export interface Typing {
   /** As typed so far. It is stored only while it says something. */
   note: Note;
   wrapWidth: number;
+  /** An index into its content. */
+  caret: number;
   /** Its undo step. */
   group: string;
 }
@@ -45,6 +47,7 @@ export interface EditorState {
   /** Null for the default one. */
   signatureId: string | null;
   selectedId: string | null;
+  lastSelectedId: string | null;
   isPeeking: boolean;
   typing: Typing | null;
   focus: PlacedField | null;
@@ -86,6 +89,7 @@ export const AT_REST = {
 } satisfies Partial<EditorState>;
 
 export const rest = ({ state }: Editor) => state.setState(AT_REST);
-export const select = ({ state }: Editor, selectedId: string) => state.setState({ ...AT_REST, selectedId });
+export const select = ({ state }: Editor, selectedId: string) =>
+  state.setState({ ...AT_REST, selectedId, lastSelectedId: selectedId, showsHint: false });
 export const selectionOf = ({ session, state }: Editor) => session.get(state.getState().selectedId);
 export const wordsOn = ({ state }: Editor, page: Page) => state.getState().words[page.id] ?? [];

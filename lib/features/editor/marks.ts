@@ -1,6 +1,6 @@
 import { i18n } from '@/lib/i18n';
 import { inflate } from '@/lib/model/geometry';
-import { wholeOf } from '@/lib/model/page';
+import { wholeOf } from '@/lib/model/markup/pageBounds';
 import { created } from '../markup/drafts';
 import { select, type Editor } from './editorState';
 import { broughtOnto } from './handles';

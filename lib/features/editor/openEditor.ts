@@ -1,9 +1,10 @@
 import { createStore } from 'zustand';
+import type { Page } from '@/lib/model/page';
 import { selectPageContent } from '../library/pageContent';
 import { reportFailure } from '../notices/notices';
 import { onWrite, read } from '../storage/database';
 import { AT_REST, NO_PREVIEW, type Editor, type EditorState, type ToolName } from './editorState';
-import { loadFields } from './fields/loadFields';
+import { fieldLoader } from './fields/loadFields';
 import { createPointer } from './pointer';
 import { openMarkupSession } from './session/markupSession';
 import { rememberedStyles } from './styles';
@@ -19,6 +20,7 @@ export async function openEditor(documentId: string, tool?: ToolName) {
     isErasing: false,
     mark: 'text',
     signatureId: null,
+    lastSelectedId: null,
     awaitingSignature: null,
     scribbled: null,
     hasStylus: false,
@@ -28,6 +30,8 @@ export async function openEditor(documentId: string, tool?: ToolName) {
     fields: {},
   }));
   const editor: Editor = { documentId, session, state, preview: createStore(() => NO_PREVIEW) };
+  const closing = new AbortController();
+  const loadFields = fieldLoader(editor, closing.signal);
   const shown = new Set<string>();
 
   async function loadWords(pageId: string) {
@@ -42,6 +46,7 @@ export async function openEditor(documentId: string, tool?: ToolName) {
   const reloadWords = () => shown.forEach((pageId) => loadWords(pageId).catch(reportFailure));
   const stops = [
     session.close,
+    () => closing.abort(),
     followChangesElsewhere(editor),
     onWrite((tables) => tables.has('page_texts') && reloadWords()),
     session.store.subscribe((now, before) => now.pages !== before.pages && reloadWords()),
@@ -57,11 +62,11 @@ export async function openEditor(documentId: string, tool?: ToolName) {
     ...editor,
     pointer: createPointer(editor),
     /** Fetches what the tools need to know about a page, and keeps it fresh until `hidePage`. */
-    async showPage(pageId: string) {
-      shown.add(pageId);
-      await Promise.all([loadWords(pageId), loadFields(editor, pageId)]);
+    async showPage(page: Page) {
+      shown.add(page.id);
+      await Promise.all([loadWords(page.id), loadFields(page)]);
     },
-    hidePage: (pageId: string) => void shown.delete(pageId),
+    hidePage: (page: Page) => void shown.delete(page.id),
     close: () => stops.forEach((stop) => stop()),
   };
 }

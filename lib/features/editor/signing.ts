@@ -1,9 +1,9 @@
 import { followed, boxOf } from '@/lib/model/markup';
 import { shift, stretch } from '@/lib/model/markup/motion';
 import { centreOf } from '@/lib/model/geometry';
-import { wholeOf } from '@/lib/model/page';
+import { wholeOf } from '@/lib/model/markup/pageBounds';
 import { created } from '../markup/drafts';
-import { asMarkup, readSignatures, type Signature } from '../signatures/signatures';
+import { asMarkup, readSignatures, requireRoomFor, type Signature } from '../signatures/signatures';
 import { select, type Editor, type SigningPlace } from './editorState';
 import { broughtOnto } from './handles';
 
@@ -19,7 +19,7 @@ export async function placeSignature(editor: Editor, signature: Signature, { pag
   const sized = followed(drawn, stretch(centre, Math.min(room.width / box.width, room.height / box.height)));
   const placed = broughtOnto(followed(sized, shift(at.x - centre.x, at.y - centre.y)), wholeOf(page));
   await editor.session.edit({ put: [placed] });
-  editor.state.setState({ showsHint: false });
+  editor.state.setState({ showsHint: false, signatureId: signature.id });
   select(editor, placed.id);
 }
 
@@ -29,6 +29,13 @@ export async function sign(editor: Editor, place: SigningPlace) {
   const saved = await readSignatures();
   const signature = chosenSignature(saved, editor.state.getState().signatureId);
   return signature ? placeSignature(editor, signature, place) : editor.state.setState({ awaitingSignature: place });
+}
+
+/** Opens the draw pad for one more signature, if it could be both kept and placed. */
+export async function drawSignature(editor: Editor, place: SigningPlace) {
+  await requireRoomFor('signature');
+  await editor.session.requireSigning();
+  editor.state.setState({ awaitingSignature: place });
 }
 
 export const chosenSignature = (saved: Signature[], id: string | null) =>

@@ -3,7 +3,8 @@ import { fitted, isNote, type Note } from '@/lib/model/markup/kinds/note';
 import { LINE_HEIGHT } from '@/lib/model/markup/text/metrics';
 import { innerSize, pointIn } from '@/lib/model/markup/text/turnedBox';
 import { paragraphsOf, wrap } from '@/lib/model/markup/text/wrap';
-import { sizeOf, wholeOf, type Page } from '@/lib/model/page';
+import { wholeOf } from '@/lib/model/markup/pageBounds';
+import { sizeOf, type Page } from '@/lib/model/page';
 import { newId } from '@/lib/platform/ids';
 import { created } from '../markup/drafts';
 import { AT_REST, rest, type Editor } from './editorState';
@@ -37,7 +38,7 @@ export async function editNote(editor: Editor, note: Note) {
   const { width } = innerSize(note);
   const isWrapped = wrap(note.content, note.fontSize, width).length > paragraphsOf(note.content).length;
   const wrapWidth = isWrapped ? width : roomFor(note, editor.session.page(note.pageId)!);
-  editor.state.setState({ ...AT_REST, typing: { note, wrapWidth, group: newId() } });
+  editor.state.setState({ ...AT_REST, typing: { note, wrapWidth, caret: note.content.length, group: newId() } });
 }
 
 export const startNote = (editor: Editor, page: Page, point: Point<'page'>, kind: Note['kind']) =>
@@ -52,9 +53,15 @@ export function retype(editor: Editor, change: Partial<Pick<Note, 'content' | 'c
   // A note that would run off the foot of the page rises instead.
   const page = wholeOf(editor.session.page(changed.pageId)!);
   const note = focus ? changed : broughtOnto(fitted(changed, typing.wrapWidth), page);
-  editor.state.setState({ typing: { ...typing, note } });
+  const caret = Math.max(0, typing.caret + note.content.length - typing.note.content.length);
+  editor.state.setState({ typing: { ...typing, note, caret } });
   if (focus) return setFieldValue(editor, focus, note.content, group);
   return editor.session.edit(note.content.trim() ? { put: [note], group } : { remove: [note.id], group });
+}
+
+export function moveCaret({ state }: Editor, caret: number) {
+  const { typing } = state.getState();
+  if (typing && typing.caret !== caret) state.setState({ typing: { ...typing, caret } });
 }
 
 export const restyleTyping = (editor: Editor, { color, size }: Partial<Style>) =>

@@ -1,10 +1,12 @@
 import { bandsOver } from '@/lib/model/markup/lineBoxes';
 import type { Draft } from '@/lib/model/markup/types';
 import type { Page } from '@/lib/model/page';
+import { boxesOver } from '@/lib/model/redaction/boxes';
 import type { Word } from '@/lib/model/word';
 import { patchDocument } from '../library/documents';
+import { selectPageContent } from '../library/pageContent';
 import { selectPages } from '../library/pages';
-import { write } from '../storage/database';
+import { read, write } from '../storage/database';
 import { created, HIGHLIGHT_COLORS, highlightOf, redactionOf } from './drafts';
 import { insertRows, toRow } from './storage';
 
@@ -24,8 +26,10 @@ export const addMarkups = (documentId: string, drafts: Draft[]) =>
 export const highlightWords = (page: Page, words: Word[]) =>
   addMarkups(page.documentId, [highlightOf(page.id, bandsOver(words), HIGHLIGHT_COLORS.yellow)]);
 
-export const redactWords = (page: Page, words: Word[]) =>
-  addMarkups(
+export async function redactWords(page: Page, words: Word[]) {
+  const { words: neighbours } = await read((db) => selectPageContent(db, page));
+  return addMarkups(
     page.documentId,
-    bandsOver(words).map((rect) => redactionOf(page.id, rect)),
+    boxesOver(words, neighbours).map((rect) => redactionOf(page.id, rect)),
   );
+}

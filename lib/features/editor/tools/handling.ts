@@ -1,15 +1,14 @@
 import { centreOf, contains, distance, inflate, type Point } from '@/lib/model/geometry';
 import { byStacking, isHit } from '@/lib/model/markup';
+import { belongsToField } from '@/lib/model/markup/kinds/formFill';
 import type { Markup } from '@/lib/model/markup/types';
-import { wholeOf } from '@/lib/model/page';
+import { wholeOf } from '@/lib/model/markup/pageBounds';
 import { select, selectionOf, type Editor } from '../editorState';
 import { frameAround, handlesOf, movedWithin } from '../handles';
 import { pointing, reachOf, type Contact, type Doing } from './tool';
 
 /** In screen points: half a touch target. */
 const HANDLE_REACH = { finger: 22, stylus: 14, mouse: 10 };
-
-const belongsToField = (markup: Markup) => markup.kind === 'formFill' && markup.field !== undefined;
 
 /** The topmost markup right under the pointer, or else the topmost within its reach. */
 export function markupAt(

@@ -5,7 +5,7 @@ import { bandsOver } from '@/lib/model/markup/lineBoxes';
 import { createNib } from '@/lib/model/markup/nib';
 import { wordAt, wordsAlong, wordsBetween } from '@/lib/model/markup/sweep';
 import type { Highlight } from '@/lib/model/markup/types';
-import { wholeOf } from '@/lib/model/page';
+import { wholeOf } from '@/lib/model/markup/pageBounds';
 import type { Word } from '@/lib/model/word';
 import { wordsOn } from '../editorState';
 import { pointing, reachOf, type Doing, type Tool } from './tool';

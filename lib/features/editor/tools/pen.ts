@@ -4,7 +4,8 @@ import { boxOf } from '@/lib/model/markup';
 import { createNib } from '@/lib/model/markup/nib';
 import { scribbledWords } from '@/lib/model/markup/scribble';
 import type { Ink } from '@/lib/model/markup/types';
-import { wholeOf, type Page } from '@/lib/model/page';
+import { wholeOf } from '@/lib/model/markup/pageBounds';
+import { type Page } from '@/lib/model/page';
 import { wordsOn, type Editor } from '../editorState';
 import type { Contact, Tool } from './tool';
 

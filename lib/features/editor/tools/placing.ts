@@ -1,7 +1,7 @@
 import { contains } from '@/lib/model/geometry';
 import { isNote } from '@/lib/model/markup/kinds/note';
 import type { Markup } from '@/lib/model/markup/types';
-import { wholeOf } from '@/lib/model/page';
+import { wholeOf } from '@/lib/model/markup/pageBounds';
 import { rest, select, selectionOf, type Editor } from '../editorState';
 import { fieldAt, activateField } from '../fields/filling';
 import { placeMark } from '../marks';

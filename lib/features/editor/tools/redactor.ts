@@ -1,8 +1,9 @@
 import { created, redactionOf } from '@/lib/features/markup/drafts';
 import { boundsOf, inflate, intersectionOf, type Point, type Rect } from '@/lib/model/geometry';
-import { bandsOver, thicknessOf } from '@/lib/model/markup/lineBoxes';
+import { thicknessOf } from '@/lib/model/markup/lineBoxes';
 import { wordAt, wordsAlong } from '@/lib/model/markup/sweep';
-import { wholeOf } from '@/lib/model/page';
+import { wholeOf } from '@/lib/model/markup/pageBounds';
+import { boxesOver } from '@/lib/model/redaction/boxes';
 import type { Word } from '@/lib/model/word';
 import { rest, select, selectionOf, wordsOn } from '../editorState';
 import { grab, markupAt } from './handling';
@@ -20,7 +21,8 @@ function boxesFor(words: Word[], path: Point<'page'>[], reach: number): Rect<'pa
   if (swept.length > 0) {
     const thickness = Math.max(...swept.map(thicknessOf));
     const startsOnLine = wordAt(swept, start, 0) !== undefined;
-    if (drift < 0.7 * thickness || (startsOnLine && drift < Math.min(length / 8, 1.5 * reach))) return bandsOver(swept);
+    if (drift < 0.7 * thickness || (startsOnLine && drift < Math.min(length / 8, 1.5 * reach)))
+      return boxesOver(swept, words);
   }
   if (drift > reach / 3) return [box];
   const missing = Math.max(0, Math.min(BAR, length) - drift) / 2;
@@ -56,7 +58,7 @@ export const redactor: Tool = (editor, press) => {
     const box = markupAt(editor, press, ({ kind }) => kind === 'redaction', word ? 0 : reachOf(press));
     if (box) return select(editor, box.id);
     if (selectionOf(editor)) return rest(editor);
-    return word && cover(bandsOver([word]));
+    return word && cover(boxesOver([word], words));
   }
 
   return grab(editor, press, () => {}) ?? pointing(press, { tap, drag: covering });

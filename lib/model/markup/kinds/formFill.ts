@@ -5,9 +5,11 @@ import type { PathShape } from '../shape';
 import { layOutField } from '../text/fieldLayout';
 import { textShapes } from '../text/textShapes';
 import { innerSize, pointIn } from '../text/turnedBox';
-import type { FormFill } from '../types';
+import type { FormFill, Markup } from '../types';
 import type { Kind } from './kind';
 import { noteShapes } from './note';
+
+export const belongsToField = (markup: Markup) => markup.kind === 'formFill' && markup.field !== undefined;
 
 const PAPER = '#FFFFFF';
 
