@@ -1,12 +1,13 @@
 import type { Page } from '@playwright/test';
-import { LETTER, pdfOf, SECOND_PAGE } from '../test/fixtures';
-import { along, button, chooseFiles, dragWithFingers, openFromMenu } from './support/actions';
+import { photoOf, SECOND_PAGE } from '../test/fixtures';
+import { along, button, dragWithFingers, openFromMenu } from './support/actions';
 import { becomePro, buyPro, paywall } from './support/pro';
+import { scanPhotos } from './support/scan';
 import { expect, PHONE, test } from './support/test';
 
 test.use(PHONE);
 
-const row = (page: Page, title = 'statement') => page.getByRole('button', { name: `${title},` });
+const row = (page: Page) => page.getByRole('button', { name: ', 2 pages,' });
 const sheetOf = (page: Page, number: number) => page.getByRole('group', { name: `Page ${number}` });
 
 async function redactAccountNumber(page: Page) {
@@ -23,12 +24,12 @@ async function openPageTools(page: Page) {
 
 test.beforeEach(async ({ page }) => {
   await page.goto('/');
-  await button(page, 'Import').click();
-  await chooseFiles(page, button(page, 'Import PDF'), await pdfOf([LETTER, SECOND_PAGE]));
+  await scanPhotos(page, [await photoOf(), await photoOf(SECOND_PAGE)]);
+  await expect(page.getByText('Text recognised')).toBeVisible();
   await expect(sheetOf(page, 1)).toContainText('4471920365');
 });
 
-test('acceptance 3: a word inside a document is found with Pro, and opens on its page', async ({ page }) => {
+test('acceptance 3: a word inside a scan is found with Pro, and opens on its page', async ({ page }) => {
   await button(page, 'Back').click();
   await page.getByRole('searchbox').fill('ÓRCHA');
   await expect(page.getByText('Nothing found')).toBeVisible();
@@ -54,7 +55,7 @@ test('acceptance 8: a document swiped away is restored with its pages and markup
   await openFromMenu(page, 'Library');
   await expect(row(page)).toContainText('2 pages');
   await row(page).click();
-  await expect(sheetOf(page, 1)).toContainText('Account number');
+  await expect(sheetOf(page, 1)).toContainText('Your yearly statement');
   await expect(sheetOf(page, 1)).not.toContainText('4471920365');
 });
 
@@ -107,7 +108,7 @@ test('page tools need Pro, and carry text and markup with their pages', async ({
   await button(page, 'Split').click();
   await button(page.getByRole('dialog'), 'Split').click();
   await button(page, 'Merge with…').click();
-  await page.getByRole('checkbox', { name: 'statement (part 2)' }).click();
+  await page.getByRole('checkbox', { name: '(part 2)' }).click();
   await button(page, 'Merge').click();
   await expect(button(page, 'Merge with…')).toBeVisible();
   await button(page, 'Open').click();
@@ -116,6 +117,6 @@ test('page tools need Pro, and carry text and markup with their pages', async ({
   await button(page, 'Move page 2 up').click();
   await button(page, 'Back').click();
   await expect(sheetOf(page, 1)).toContainText('Terms of supply');
-  await expect(sheetOf(page, 2)).toContainText('Account number');
+  await expect(sheetOf(page, 2)).toContainText('Your yearly statement');
   await expect(sheetOf(page, 2)).not.toContainText('4471920365');
 });

@@ -1,5 +1,5 @@
 import { addDays } from 'date-fns';
-import { desc, isNotNull, sql } from 'drizzle-orm';
+import { desc, isNotNull } from 'drizzle-orm';
 import type { Document } from '@/lib/model/document';
 import { purgeDocuments } from '../library/documents';
 import { read } from '../storage/database';
@@ -26,10 +26,7 @@ export function daysLeft({ deletedAt }: DeletedDocument, now = Date.now()) {
 
 async function purgeDeleted(isDue: (document: DeletedDocument) => boolean) {
   const due = (await readDeleted()).filter(isDue);
-  if (due.length === 0) return;
-  await purgeDocuments(due.map(({ id }) => id));
-  // The write-ahead log still holds the rows as they were.
-  await read((db) => db.run(sql`PRAGMA wal_checkpoint(TRUNCATE)`));
+  if (due.length > 0) await purgeDocuments(due.map(({ id }) => id));
 }
 
 /** Removes these documents for good, unless they have been restored meanwhile. */
