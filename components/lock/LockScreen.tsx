@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, StyleSheet } from 'react-native';
+import { BackHandler, Keyboard, Platform, ScrollView, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { lockKeys, unlock, useLock } from '@/lib/features/lock/lock';
 import { messageOf } from '@/lib/i18n/messageOf';
@@ -27,6 +27,13 @@ export function LockScreen() {
     if (!passcode) Keyboard.dismiss();
     void prompt();
   }, [inFront, passcode, prompt]);
+
+  // Android's back button would otherwise close the screens behind the lock.
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => (BackHandler.exitApp(), true));
+    return () => subscription.remove();
+  }, []);
 
   return (
     <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, { backgroundColor: palette.page }]}>
