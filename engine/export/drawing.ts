@@ -7,6 +7,8 @@ type ResourceKind = 'Font' | 'XObject' | 'ExtGState';
 /** PDF has no exponents, and a hundredth of a point is finer than any printer. */
 export const numbers = (...values: number[]) => values.map((value) => Math.round(value * 100) / 100).join(' ');
 
+const transform = (matrix: readonly number[]) => `${matrix.map((value) => +value.toFixed(5)).join(' ')} cm`;
+
 /** Puts text upright, or turned, in a space whose y runs down. */
 export function textMatrix(origin: Point<'page'>, turn: Turn) {
   const [along, up] = [turnPoint({ x: 1, y: 0 }, turn), turnPoint({ x: 0, y: -1 }, turn)];
@@ -45,9 +47,19 @@ export class Drawing {
   }
 
   /** `matrix` takes what was drawn into the space of `box`, which is [left, bottom, right, top]. */
-  toForm(matrix: readonly number[], box: number[]): PDFRef {
-    const contents = [`${matrix.map((value) => +value.toFixed(5)).join(' ')} cm`, ...this.operators].join('\n');
+  toForm(matrix: readonly number[], box: number[]) {
+    return this.register([transform(matrix), ...this.operators], box);
+  }
+
+  /** A widget's appearance, over `ground`. The tag shows a reader what to replace when the field is edited. */
+  toAppearance(matrix: readonly number[], [left, bottom, right, top]: number[], ground: string) {
+    const toCorner = transform([1, 0, 0, 1, -left, -bottom]);
+    const operators = ['q', toCorner, ground, 'Q /Tx BMC q', toCorner, transform(matrix), ...this.operators, 'Q EMC'];
+    return this.register(operators, [0, 0, right - left, top - bottom]);
+  }
+
+  private register(operators: string[], box: number[]): PDFRef {
     const entries = { Type: 'XObject', Subtype: 'Form', BBox: box, Resources: this.resources };
-    return this.objects.register(this.objects.flateStream(contents, entries));
+    return this.objects.register(this.objects.flateStream(operators.join('\n'), entries));
   }
 }

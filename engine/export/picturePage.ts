@@ -1,21 +1,19 @@
-import { drawObject, type PDFDocument } from '@cantoo/pdf-lib';
+import { drawObject, type PDFPage } from '@cantoo/pdf-lib';
 import type { Bytes } from '@/lib/model/bytes';
 import type { PagePlan } from '@/lib/model/exportPlan';
 import { shapesOf } from '@/lib/model/markup';
-import { sizeOf } from '@/lib/model/page';
 import { drawLayers } from '../picture/drawLayers';
 import { Drawing } from './drawing';
 import type { MarkupWriter } from './markup/markupWriter';
 
-/** Adds a page that is made of a picture, its words and its markup, and of nothing else. */
-export async function addPicturePage(pdf: PDFDocument, plan: PagePlan, layers: Bytes, writer: MarkupWriter) {
-  const size = sizeOf(plan);
-  const page = pdf.addPage([size.width, size.height]);
-  drawLayers(pdf, page, layers);
+/** Fills a blank page with its picture, its words and its markup. */
+export async function drawPicturePage(page: PDFPage, plan: PagePlan, layers: Bytes, writer: MarkupWriter) {
+  const size = page.getSize();
+  drawLayers(page.doc, page, layers);
 
   const redactions = plan.markups.filter(({ kind }) => kind === 'redaction');
   const others = plan.markups.filter(({ kind }) => kind !== 'redaction');
-  const drawing = new Drawing(pdf.context);
+  const drawing = new Drawing(writer.objects);
   writer.drawWords(drawing, plan.words);
   await writer.drawShapes(drawing, others.flatMap(shapesOf), { size, redactions });
   await writer.drawShapes(drawing, redactions.flatMap(shapesOf), { size, redactions: [] });

@@ -17,3 +17,17 @@ export const NEEDS_PICTURES = 'export.needsPictures';
 
 export const blackoutsOf = (markups: Markup[]) =>
   markups.flatMap((markup) => (markup.kind === 'redaction' ? [markup.rect] : []));
+
+/** The fields whose own values the user has replaced. */
+export const refilledFields = (markups: Markup[]) =>
+  markups.flatMap((markup) => (markup.kind === 'formFill' && markup.field ? [markup.field.name] : []));
+
+/** The pages are all those of one imported PDF, in its order. */
+export const isWholeFile = (sources: PageSource[]) =>
+  sources.every(
+    (source, i) =>
+      source.kind === 'pdf' &&
+      source.file === sources[0].file &&
+      source.pageIndex === i &&
+      source.pageCount === sources.length,
+  );

@@ -66,7 +66,7 @@ export class MarkupWriter {
     this.inter?.font.embed();
   }
 
-  fillPath(drawing: Drawing, shape: PathShape) {
+  private fillPath(drawing: Drawing, shape: PathShape) {
     drawing.add('q');
     this.blend(drawing, shape);
     drawing.add(fillColor(shape.color), pathOperators(shape.path), 'f Q');

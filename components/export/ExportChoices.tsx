@@ -1,0 +1,55 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Document } from '@/lib/model/document';
+import { Button } from '../Button';
+import { ProBadge } from '../pro/ProBadge';
+import { Row } from '../Row';
+import { Section } from '../Section';
+import { FORMATS, type Format } from './formats';
+import { ProtectionSwitch } from './ProtectionSwitch';
+import { usePasswordEntry } from './usePasswordEntry';
+
+interface Props {
+  document: Document;
+  onExport(format: Format, password?: string): void;
+}
+
+export function ExportChoices({ document, onExport }: Props) {
+  const { t } = useTranslation();
+  const [picked, setPicked] = useState(FORMATS[0]);
+  const isAllowed = (format: Format) => format.canBeProtected || !document.passwordProtected;
+  const chosen = isAllowed(picked) ? picked : FORMATS[0];
+  const entry = usePasswordEntry((password) => onExport(chosen, password));
+  return (
+    <>
+      <Section>
+        {FORMATS.filter((format) => format.suits?.(document) ?? true).map((format) => (
+          <Row
+            key={format.id}
+            role="radio"
+            icon={format.icon}
+            accent={format.accent}
+            label={t(`export.formats.${format.id}.name`)}
+            detail={t(isAllowed(format) ? `export.formats.${format.id}.detail` : 'export.password.unavailable')}
+            trailing={format.needsPro && <ProBadge />}
+            checked={format === chosen}
+            disabled={!isAllowed(format)}
+            onPress={() => setPicked(format)}
+          />
+        ))}
+      </Section>
+      {chosen.canBeProtected && (
+        <ProtectionSwitch
+          document={document}
+          note={document.passwordProtected ? t('export.password.notStored') : undefined}
+        />
+      )}
+      {document.passwordProtected && entry.fields}
+      <Button
+        icon="export-variant"
+        label={t('export.start')}
+        onPress={document.passwordProtected ? entry.submit : () => onExport(chosen)}
+      />
+    </>
+  );
+}
