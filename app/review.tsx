@@ -1,23 +1,8 @@
-import { useQuery } from '@tanstack/react-query';
-import { router, useLocalSearchParams } from 'expo-router';
-import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/Button';
-import { Screen } from '@/components/Screen';
-import { Text } from '@/components/Text';
-import { saveScan } from '@/lib/features/capture/finishScan';
-import { pagesQuery } from '@/lib/features/library/pages';
+import { useLocalSearchParams } from 'expo-router';
+import { PageReview } from '@/components/review/PageReview';
 
+/** `/review?document=ID` opens on its first page, on `&page=ID`, or on the one `&at=INDEX`. */
 export default function ReviewScreen() {
-  const { t } = useTranslation();
-  const { document } = useLocalSearchParams<{ document: string }>();
-  const { data: pages = [] } = useQuery(pagesQuery(document));
-  async function save() {
-    await saveScan(document);
-    router.replace(`/document/${document}`);
-  }
-  return (
-    <Screen title={t('capture.review.title')} footer={<Button label={t('common.save')} onPress={save} />}>
-      <Text>{t('common.pages', { count: pages.length })}</Text>
-    </Screen>
-  );
+  const { document, page, at } = useLocalSearchParams<{ document?: string; page?: string; at?: string }>();
+  return <PageReview documentId={document ?? ''} pageId={page} index={Number(at) || 0} />;
 }

@@ -1,12 +1,31 @@
 import { i18n } from '@/lib/i18n';
+import { Problem } from '@/lib/model/problem';
 import { purgeDocuments, updateDocument } from '../library/documents';
+import { readPages } from '../library/pages';
 import { confirm } from '../notices/questions';
+import { pictureUri } from '../pictures/pictures';
 import { allArrived, cancelDraftArrivals } from './arrivals';
 import { readDraft } from './draft';
 
-/** Puts a draft in the library, once its last photo has become a page. */
-export async function saveScan(documentId: string) {
+export const SAVE_STEPS = ['photos', 'cleaning', 'library'] as const;
+
+interface SaveOptions {
+  onStep?(step: (typeof SAVE_STEPS)[number]): void;
+  /** Leaves the scan a draft. */
+  signal?: AbortSignal;
+}
+
+/** Puts a draft in the library, once its last photo has become a page. Recognition goes on behind the viewer. */
+export async function saveScan(documentId: string, { onStep, signal }: SaveOptions = {}) {
+  onStep?.('photos');
   await allArrived();
+  onStep?.('cleaning');
+  const [first] = await readPages(documentId);
+  if (!first) throw new Problem('capture.documentGone');
+  // The viewer opens on this picture. One that cannot be made is no reason not to save: the viewer offers Retry.
+  await pictureUri(first, 'screen', signal).catch(() => {});
+  if (signal?.aborted) throw new Problem('common.cancelled');
+  onStep?.('library');
   await updateDocument(documentId, { isDraft: false });
 }
 

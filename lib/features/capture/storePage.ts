@@ -1,5 +1,5 @@
 import { eq } from 'drizzle-orm';
-import type { Page, PhotoSource } from '@/lib/model/page';
+import { isPhotoPage, type Page, type PhotoSource } from '@/lib/model/page';
 import { Problem } from '@/lib/model/problem';
 import { insertDocument, patchDocument, selectDocument } from '../library/documents';
 import { appendPages, selectPage } from '../library/pages';
@@ -11,7 +11,7 @@ import { selectDraftId } from './draft';
 /** Where a new page goes. With neither field, it goes to the end of the draft. */
 export interface Destination {
   documentId?: string;
-  /** A page of that document, whose place the new one takes. */
+  /** A page of that document, whose place and filter the new one takes. */
   replacing?: string;
 }
 
@@ -29,8 +29,10 @@ export async function storePage(source: PhotoSource, { documentId, replacing }: 
     const replaced = replacing ? await selectPage(db, replacing) : null;
     if (replaced?.documentId !== page.documentId) return { page };
     await db.delete(pages).where(eq(pages.id, replaced.id));
-    await db.update(pages).set({ position: replaced.position }).where(eq(pages.id, page.id));
-    return { page: { ...page, position: replaced.position }, replaced };
+    const { filter } = isPhotoPage(replaced) ? replaced.source : source;
+    const kept = { position: replaced.position, source: { ...source, filter } };
+    await db.update(pages).set(kept).where(eq(pages.id, page.id));
+    return { page: { ...page, ...kept }, replaced };
   });
   if (replaced) await releaseFiles([replaced]);
   return page;

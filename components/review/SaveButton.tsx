@@ -1,0 +1,48 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useArrivals } from '@/lib/features/capture/arrivals';
+import { SAVE_STEPS, saveScan } from '@/lib/features/capture/finishScan';
+import { Button } from '../Button';
+import { Dialog } from '../Dialog';
+import { Steps } from '../Steps';
+
+/** Saves the draft behind named steps, then puts the viewer in this screen's place. */
+export function SaveButton({ documentId, pageCount }: { documentId: string; pageCount: number }) {
+  const { t } = useTranslation();
+  const waiting = useArrivals((arrivals) => arrivals.waiting);
+  const [saving, setSaving] = useState<{ step: number; stop(): void } | null>(null);
+
+  async function save() {
+    const cancel = new AbortController();
+    function stop() {
+      cancel.abort();
+      setSaving(null);
+    }
+    try {
+      await saveScan(documentId, {
+        signal: cancel.signal,
+        onStep: (step) => cancel.signal.aborted || setSaving({ step: SAVE_STEPS.indexOf(step), stop }),
+      });
+      router.replace(`/document/${documentId}`);
+    } finally {
+      setSaving(null);
+    }
+  }
+
+  return (
+    <>
+      <Button icon="check" label={t('common.save')} onPress={save} style={{ flexGrow: 2 }} />
+      {saving && (
+        <Dialog title={t('capture.saving.title')} onDismiss={saving.stop}>
+          <Steps
+            steps={SAVE_STEPS.map((step) => t(`capture.saving.${step}`))}
+            current={saving.step}
+            fraction={saving.step === 0 ? pageCount / (pageCount + waiting) : 0}
+          />
+          <Button look="plain" label={t('common.cancel')} onPress={saving.stop} />
+        </Dialog>
+      )}
+    </>
+  );
+}
