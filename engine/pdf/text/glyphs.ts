@@ -12,7 +12,8 @@ export interface Font {
 }
 
 /** An entry of a text operator: a glyph, or a step back in thousandths of an em. */
-export type Shown = number | { unicode: string; width: number; isSpace: boolean; vmetric?: number[] };
+export type Shown =
+  number | { unicode: string; originalCharCode: number; width: number; isSpace: boolean; vmetric?: number[] };
 
 export interface TextState {
   /** From user space to the page. */
@@ -31,6 +32,8 @@ export interface TextState {
 
 export interface Glyph {
   text: string;
+  /** Its code in the font. */
+  code: number;
   font: Font;
   /** On the baseline. */
   start: Point<'page'>;
@@ -61,6 +64,18 @@ export function emOfType3(font: Font, shown: Shown[]) {
   return mean < 0.15 || mean > 1.5 ? 2 * mean : 1;
 }
 
+/** How much of the gap after each glyph is letter spacing, in ems. */
+function trackingOf(shown: Shown[], spacing: number, invisible: boolean) {
+  // A recogniser spaces out each word until it is as wide as its picture.
+  if (invisible) return Math.max(0, spacing);
+  const gaps = shown.flatMap((entry, i) => {
+    const next = shown[i + 1];
+    return typeof entry === 'number' ? [] : spacing - (typeof next === 'number' ? next / 1000 : 0);
+  });
+  if (spacing <= 0 || gaps.length < SHORTEST_TRACKED_RUN) return 0;
+  return clamp(gaps.sort((a, b) => a - b)[gaps.length >> 1], 0, Math.min(spacing, MOST_TRACKING));
+}
+
 /** Places the glyphs of one text operator on the page, and moves the text matrix past them. */
 export function placeGlyphs(shown: Shown[], state: TextState, emScale = 1): Glyph[] {
   const { font, fontSize, characterSpacing, wordSpacing, stretch, invisible } = state;
@@ -80,8 +95,7 @@ export function placeGlyphs(shown: Shown[], state: TextState, emScale = 1): Glyp
   const top = vertical ? 0.5 : clamp(font.ascent || 0, 0.8, 0.92);
   const bottom = vertical ? -0.5 : -clamp(Math.abs(font.descent || 0), 0.21, 0.26);
   const spacingUnit = (vertical ? -1 : 1) / fontSize;
-  const isTracked = shown.length >= SHORTEST_TRACKED_RUN && shown.every((entry) => typeof entry !== 'number');
-  const tracking = isTracked ? clamp(characterSpacing * spacingUnit, 0, MOST_TRACKING * emScale) * length : 0;
+  const tracking = trackingOf(shown, characterSpacing * spacingUnit, invisible) * length;
 
   const glyphs: Glyph[] = [];
   let at = 0;
@@ -94,6 +108,7 @@ export function placeGlyphs(shown: Shown[], state: TextState, emScale = 1): Glyp
     const corners = [at, at + width].flatMap((x) => [toPage(matrix, x, top), toPage(matrix, x, bottom)]);
     glyphs.push({
       text: entry.unicode,
+      code: entry.originalCharCode,
       font,
       start: toPage(matrix, at, 0),
       direction,

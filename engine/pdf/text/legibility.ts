@@ -1,4 +1,5 @@
 import { centreOf, contains, type Size } from '@/lib/model/geometry';
+import { isRightToLeft } from '@/lib/model/redaction/characters';
 import type { Font, Glyph } from './glyphs';
 import type { PageMarks } from './pageMarks';
 
@@ -21,12 +22,30 @@ function isGarbled(texts: string[]) {
   return countsUp || share(isUnmapped) > 0.1;
 }
 
-/** The glyphs whose text can be trusted. */
-export function legibleGlyphs(glyphs: Glyph[]) {
+/**
+ * Some programs give a whole Arabic word to one of its glyphs and nothing to the rest, for which pdf.js then repeats
+ * their codes. The others still take up room in the word.
+ */
+function withClustersMended(glyphs: Glyph[]) {
+  const clusters = glyphs.filter(({ text }) => text.length > 4 && isRightToLeft(text));
+  const fonts = new Set(clusters.map(({ font }) => font));
+  return glyphs.map((glyph) => {
+    const { font, text, code } = glyph;
+    if (!fonts.has(font) || text.trim() === '') return glyph;
+    const isMute = text === String.fromCharCode(code) && (code < 0x20 || code > 0x7e);
+    return { ...glyph, text: isMute ? '' : text.trim().split(' ').at(-1)! };
+  });
+}
+
+/** The glyphs whose text can be trusted. One that a good font leaves unnamed, such as a ligature, keeps its place. */
+export function legibleGlyphs(drawn: Glyph[]) {
+  const glyphs = withClustersMended(drawn);
   const texts = new Map<Font, string[]>(glyphs.map(({ font }) => [font, []]));
   for (const { font, text } of glyphs) texts.get(font)!.push(text);
   const garbled = new Set([...texts.keys()].filter((font) => isGarbled(texts.get(font)!)));
-  return glyphs.filter(({ font, text }) => !garbled.has(font) && !isUnmapped(text));
+  return glyphs
+    .filter(({ font }) => !garbled.has(font))
+    .map((glyph) => (isUnmapped(glyph.text) ? { ...glyph, text: '' } : glyph));
 }
 
 /** Whether the page may show words that are not among its legible glyphs. */

@@ -1,17 +1,16 @@
-import { addTurns, unionOf, type Point } from '@/lib/model/geometry';
+import { addTurns, unionOf } from '@/lib/model/geometry';
 import { isRightToLeft } from '@/lib/model/redaction/characters';
 import type { Word } from '@/lib/model/word';
 import type { Glyph } from './glyphs';
+import { rowsOf, type Placed } from './rows';
 
 /** In ems. Kerning stays below it, and the tightest space of justified text above. */
 const WORD_GAP = 0.14;
 /** A recogniser's layer only roughly matches the widths of the letters under it. */
 const WORD_GAP_OVER_SCAN = 0.3;
 const MOST_OVERLAP = 0.6;
-const SAME_BASELINE = 0.5;
-const SAME_DIRECTION = 0.995;
+const RAISED = 0.2;
 
-const COMPATIBILITY_FORMS = /[\uFB00-\uFDFF\uFE70-\uFEFF\u2F00-\u2FDF]/g;
 /** Scripts without spaces are cut at their punctuation, so that one redaction does not take a whole line's text. */
 const ENDS_PHRASE = /[、。，；：！？]/;
 /** TeX draws an accent as a glyph of its own, over the letter that follows. */
@@ -26,41 +25,18 @@ const ACCENTS: Record<string, string> = {
   '¸': '\u0327',
 };
 
-/** A glyph with where it starts and ends along its line. */
-interface Placed {
-  glyph: Glyph;
-  text: string;
-  from: number;
-  to: number;
-}
+const isBlank = ({ text }: Placed) => /^\s+$/.test(text);
 
-const along = (direction: Point<'page'>, { x, y }: Point<'page'>) => direction.x * x + direction.y * y;
-const across = (direction: Point<'page'>, { x, y }: Point<'page'>) => direction.x * y - direction.y * x;
-const isBlank = ({ text }: { text: string }) => text.trim() === '';
-
-/** Glyphs that follow each other in the file on one baseline. */
-function rowsOf(glyphs: Glyph[]) {
-  const rows: Glyph[][] = [];
-  let last: Glyph | undefined;
-  for (const glyph of glyphs) {
-    const continues =
-      last &&
-      last.annotation === glyph.annotation &&
-      along(last.direction, glyph.direction) > SAME_DIRECTION &&
-      Math.abs(across(last.direction, glyph.start) - across(last.direction, last.start)) <
-        SAME_BASELINE * Math.max(last.height, glyph.height);
-    if (continues) rows[rows.length - 1].push(glyph);
-    else rows.push([glyph]);
-    last = glyph;
-  }
-  return rows;
-}
+const mayBeRightToLeft = ({ text }: Placed) => text === '' || isRightToLeft(text);
 
 function isApart(last: Placed, next: Placed, spaceBetween: boolean) {
   const em = Math.max(last.glyph.em, next.glyph.em);
   const gap = (next.from - last.to - last.glyph.tracking) / em;
-  const unlikeSizes = Math.abs(Math.log2(last.glyph.height / next.glyph.height)) > 0.8;
-  if (unlikeSizes || gap < -MOST_OVERLAP - (last.to - last.from) / em || ENDS_PHRASE.test(last.text)) return true;
+  const sizeRatio = Math.abs(Math.log2(last.glyph.height / next.glyph.height));
+  const isFootnoteMark = sizeRatio > 0.3 && Math.abs(next.baseline - last.baseline) > RAISED * em;
+  const changesScript = last.glyph.font !== next.glyph.font && mayBeRightToLeft(last) !== mayBeRightToLeft(next);
+  const stepsBack = gap < -MOST_OVERLAP - (last.to - last.from + last.glyph.tracking) / em;
+  if (sizeRatio > 1 || isFootnoteMark || changesScript || stepsBack || ENDS_PHRASE.test(last.text)) return true;
   return spaceBetween || gap > (next.glyph.invisible ? WORD_GAP_OVER_SCAN : WORD_GAP);
 }
 
@@ -74,17 +50,10 @@ function absorbs(last: Placed, next: Placed) {
   return true;
 }
 
-function splitIntoWords(row: Glyph[]) {
-  const placed = row.map((glyph): Placed => {
-    const from = along(row[0].direction, glyph.start);
-    const text = glyph.text.replace(COMPATIBILITY_FORMS, (form) => form.normalize('NFKC'));
-    return { glyph, text, from, to: from + glyph.advance };
-  });
-  // Right-to-left text is drawn in either order.
-  if (row.some(({ text }) => isRightToLeft(text))) placed.sort((a, b) => a.from - b.from);
+function splitIntoWords(row: Placed[]) {
   const words: Placed[][] = [];
   let spaceBetween = false;
-  for (const next of placed) {
+  for (const next of row) {
     const last = words.at(-1)?.at(-1);
     if (isBlank(next)) spaceBetween = true;
     else {
@@ -93,26 +62,26 @@ function splitIntoWords(row: Glyph[]) {
       spaceBetween = false;
     }
   }
-  return words.sort((a, b) => a[0].from - b[0].from);
+  return words;
 }
 
-/** From left-to-right order to the order of reading: all reversed, except for runs of Latin letters and digits. */
-function readFromRight<T>(items: T[], textOf: (item: T) => string) {
+/** Things placed from left to right, as runs from right to left. Each run is in the order that its script reads. */
+function runsFromRight<T extends { text: string }>(items: T[]) {
   const runs: T[][] = [];
-  let inRun = false;
+  let lastReadsFromLeft: boolean | undefined;
   for (const item of items) {
-    const readsFromLeft = /[\p{L}\p{N}]/u.test(textOf(item)) && !isRightToLeft(textOf(item));
-    if (readsFromLeft && inRun) runs[0].push(item);
-    else runs.unshift([item]);
-    inRun = readsFromLeft;
+    const readsFromLeft = /[\p{L}\p{N}]/u.test(item.text) && !isRightToLeft(item.text);
+    if (readsFromLeft !== lastReadsFromLeft) runs.unshift([]);
+    runs[0][readsFromLeft ? 'push' : 'unshift'](item);
+    lastReadsFromLeft = readsFromLeft;
   }
-  return runs.flat();
+  return runs;
 }
 
 function wordOf(placed: Placed[]): PdfWord {
   const { direction, annotation } = placed[0].glyph;
   const fromRight = placed.some(({ text }) => isRightToLeft(text));
-  const ordered = fromRight ? readFromRight(placed, ({ text }) => text) : placed;
+  const ordered = fromRight ? runsFromRight(placed).flat() : placed;
   const from = Math.min(...placed.map((glyph) => glyph.from));
   const length = Math.max(...placed.map((glyph) => glyph.to)) - from || 1;
   const characterEnds: number[] = [];
@@ -139,11 +108,22 @@ function wordOf(placed: Placed[]): PdfWord {
 
 export type PdfWord = Word & { annotation?: string };
 
-/** Lines of words, in the order that the file draws them. */
+/** A line reads in the direction of most of its words, and each run of the other script against it. */
+function inReadingOrder(words: PdfWord[]) {
+  const fromRight = words.filter(({ text }) => isRightToLeft(text));
+  if (fromRight.length === 0) return words;
+  const fromLeft = words.filter(({ text }) => /\p{L}/u.test(text) && !isRightToLeft(text));
+  const runs = runsFromRight(words);
+  return (fromRight.length >= fromLeft.length ? runs : runs.reverse()).flat();
+}
+
 export const linesOfGlyphs = (glyphs: Glyph[]): PdfWord[][] =>
   rowsOf(glyphs)
-    .map((row) => {
-      const words = splitIntoWords(row).map(wordOf);
-      return words.some(({ text }) => isRightToLeft(text)) ? readFromRight(words, ({ text }) => text) : words;
-    })
+    .map((row) =>
+      inReadingOrder(
+        splitIntoWords(row)
+          .map(wordOf)
+          .filter(({ text }) => text !== ''),
+      ),
+    )
     .filter((words) => words.length > 0);
