@@ -25,7 +25,7 @@ export async function recognisePage(page: Page, signal: AbortSignal): Promise<Re
   let layers: Promise<unknown> | undefined;
 
   // The worker that made the recogniser's picture still holds the page, and has nothing to do while it is read.
-  async function thenLayers<T>(picture: Promise<T>) {
+  async function thenLayers<T>(picture: Promise<T>): Promise<Awaited<T>> {
     const made = await picture;
     layers ??= prepareLayers(page, signal);
     return made;
