@@ -1,7 +1,7 @@
 const { readdirSync } = require('node:fs');
 
 /** Dependencies that ship only as ES modules or as React Native source. */
-const COMPILED = 'react-native|@react-native|expo|@expo|@gorhom|standard-navigation|p-limit|yocto-queue';
+const COMPILED = 'react-native|@react-native|expo|@expo|@gorhom|standard-navigation|@zip.js|p-limit|yocto-queue';
 
 const project = (platform) => {
   const preset = require(`jest-expo/${platform}/jest-preset`);

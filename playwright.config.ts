@@ -8,5 +8,11 @@ export default defineConfig({
   fullyParallel: true,
   forbidOnly: !!process.env.CI,
   reporter: 'list',
-  use: { launchOptions: chromiumOptions(), actionTimeout: 45_000, locale: 'en-GB', screenshot: 'only-on-failure' },
+  use: {
+    launchOptions: chromiumOptions(),
+    actionTimeout: 45_000,
+    locale: 'en-GB',
+    serviceWorkers: 'block',
+    screenshot: 'only-on-failure',
+  },
 });

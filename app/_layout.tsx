@@ -3,6 +3,8 @@ import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { IncomingFiles } from '@/components/desktop/IncomingFiles';
+import { PasswordPrompt } from '@/components/export/PasswordPrompt';
 import { LockGate } from '@/components/lock/LockGate';
 import { PaywallHost } from '@/components/pro/PaywallHost';
 import { LaunchGate } from '@/components/shell/LaunchGate';
@@ -27,6 +29,8 @@ export default function RootLayout() {
                 <PaywallHost>
                   <Stack screenOptions={{ headerShown: false, contentStyle: background }} />
                 </PaywallHost>
+                <IncomingFiles />
+                <PasswordPrompt />
               </Notices>
             </LockGate>
           </LaunchGate>

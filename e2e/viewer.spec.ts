@@ -1,6 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 import { photoOf, SECOND_PAGE } from '../test/fixtures';
 import { along, button, dragWithFingers, dragWithMouse } from './support/actions';
+import { redactWord, spotOn } from './support/library';
 import { scanPhotos } from './support/scan';
 import { DESKTOP, expect, PHONE, test } from './support/test';
 
@@ -9,12 +10,6 @@ test.use({ permissions: ['clipboard-read', 'clipboard-write'] });
 const clipboard = (page: Page) => page.evaluate(() => navigator.clipboard.readText());
 const firstPage = (page: Page) => page.getByRole('group', { name: 'Page 1' });
 const widthOf = async (locator: Locator) => (await locator.boundingBox())!.width;
-
-/** A point on a line of the page's text, from 0 at its start to 1 at its end. */
-async function spotOn(page: Page, text: string, share: number) {
-  const { x, y, width, height } = (await page.getByText(text).boundingBox())!;
-  return { x: x + width * share, y: y + height / 2 };
-}
 
 test.beforeEach(async ({ page }) => {
   await page.goto('/');
@@ -37,9 +32,7 @@ test.describe('with a mouse', () => {
   });
 
   test('redacted words can no longer be read or copied', async ({ page }) => {
-    const { x, y } = await spotOn(page, 'Account number', 0.85);
-    await page.mouse.dblclick(x, y);
-    await button(page, 'Redact').click();
+    await redactWord(page, 'Account number');
     await expect(firstPage(page)).not.toContainText('4471920365');
     await page.keyboard.press('Control+a');
     await button(page, 'Copy').click();

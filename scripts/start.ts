@@ -1,8 +1,9 @@
+import { join } from 'node:path';
 import { serve } from './serve';
 
 const PORT = 8417;
 
-serve('dist', PORT).then(
+serve(join(__dirname, '../dist'), PORT).then(
   ({ url }) => console.log(`Open ${url}`),
   (error: NodeJS.ErrnoException) => {
     if (error.code !== 'EADDRINUSE') throw error;

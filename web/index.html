@@ -11,6 +11,8 @@
       content="default-src 'self'; script-src 'self' 'wasm-unsafe-eval'; style-src 'self' 'unsafe-inline'; img-src 'self' blob: data:; media-src 'self' blob:; connect-src 'self' blob: data:; object-src 'none'; base-uri 'none'; form-action 'none'"
     />
     <meta name="color-scheme" content="light dark" />
+    <meta name="theme-color" content="#1D4ED8" />
+    <link rel="manifest" href="/manifest.json" />
     <title>%WEB_TITLE%</title>
     <style>
       html,

@@ -4,9 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { scanSample } from '@/lib/features/capture/scanPhotos';
 import { messageOf } from '@/lib/i18n/messageOf';
+import { BackupBanner } from '../backup/BackupBanner';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { ResumeScanBanner } from '../capture/ResumeScanBanner';
+import { SystemSearchBanner } from '../desktop/SystemSearchBanner';
 import { EmptyState } from '../EmptyState';
 import { TrialBanner } from '../pro/TrialBanner';
 import { column, Screen } from '../Screen';
@@ -89,7 +91,9 @@ export function LibraryList({ openId, onOpen }: { openId?: string; onOpen(target
           <>
             {error && <Banner kind="error" message={messageOf(error)} />}
             {searching ? <SearchHint /> : <ResumeScanBanner />}
+            <SystemSearchBanner />
             <TrialBanner />
+            {!searching && <BackupBanner />}
           </>
         }
         ListEmptyComponent={rows && nothing}

@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
+import { attempt } from '@/lib/features/notices/notices';
+import { search } from '@/lib/features/search/searchQuery';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 import { fonts, radius, space, TOUCH_TARGET } from '../theme';
@@ -20,6 +22,8 @@ export function SearchBar({ text, onChange }: { text: string; onChange(text: str
         placeholderTextColor={palette.quiet}
         value={text}
         onChangeText={onChange}
+        // An empty search loads the titles, so the first letter does not wait for them.
+        onFocus={() => void attempt(() => search(''))}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

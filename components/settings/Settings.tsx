@@ -4,9 +4,12 @@ import { toggleOcrLanguage, useOcrLanguages } from '@/lib/features/settings/lang
 import { defaultFilterSetting, languageSetting, THEMES, themeSetting } from '@/lib/features/settings/settings';
 import { LANGUAGE_NAMES, LANGUAGES } from '@/lib/i18n/languages';
 import { FILTERS } from '@/lib/model/page';
+import { BackupSection } from '../backup/BackupSection';
+import { SystemSearchSection } from '../desktop/SystemSearchSection';
 import { LockRow } from '../lock/LockRow';
 import { Screen } from '../Screen';
 import { Section } from '../Section';
+import { SyncSection } from '../sync/SyncSection';
 import { Text } from '../Text';
 import { OptionRow } from './OptionRow';
 import { PlanSection } from './PlanSection';
@@ -58,6 +61,9 @@ export function Settings() {
           onPick={themeSetting.set}
         />
       </Section>
+      <SyncSection />
+      <BackupSection />
+      <SystemSearchSection />
       <Section title={t('settings.privacy')} note={t('settings.privacyNote')}>
         <LockRow />
       </Section>

@@ -6,15 +6,12 @@ import { pageContentQuery } from '@/lib/features/library/pageContent';
 import { attempt } from '@/lib/features/notices/notices';
 import { copySelection, type SelectionStore } from '@/lib/features/viewer/selection';
 import type { Page } from '@/lib/model/page';
-import type { KeyPress } from '@/lib/platform/desktopInput/types';
+import { navigate } from '../pages/navigate';
 import { PageScroller } from '../pages/PageScroller';
 import type { Surface } from '../pages/surface';
 import { PageStrip } from './PageStrip';
 import { textSelector } from './textSelector';
 import { ViewerPage } from './ViewerPage';
-
-const ARROW_STEP = 60;
-const ZOOM_STEP = 1.25;
 
 interface Props {
   pages: Page[];
@@ -23,29 +20,6 @@ interface Props {
   onPageChange(page: Page): void;
   /** A word to select and show on opening, as a search result asks. */
   found?: { pageId: string; word: string };
-}
-
-function navigate(surface: Surface, { key, command }: KeyPress, pages: Page[]) {
-  const screenful = surface.viewport.height * 0.9;
-  const moves: Record<string, () => void> = command
-    ? {
-        '+': () => surface.zoomBy(ZOOM_STEP),
-        '=': () => surface.zoomBy(ZOOM_STEP),
-        '-': () => surface.zoomBy(1 / ZOOM_STEP),
-        0: () => surface.zoomBy(1 / surface.zoom()),
-      }
-    : {
-        ArrowUp: () => surface.panBy(0, ARROW_STEP),
-        ArrowDown: () => surface.panBy(0, -ARROW_STEP),
-        ArrowLeft: () => surface.panBy(ARROW_STEP, 0),
-        ArrowRight: () => surface.panBy(-ARROW_STEP, 0),
-        PageUp: () => surface.panBy(0, screenful),
-        PageDown: () => surface.panBy(0, -screenful),
-        Home: () => surface.showPage(pages[0]),
-        End: () => surface.showPage(pages[pages.length - 1]),
-      };
-  moves[key]?.();
-  return key in moves;
 }
 
 /** The pages to read, with their strip and text selection. */

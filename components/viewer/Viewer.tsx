@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { createStore, useStore } from 'zustand';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { documentQuery } from '@/lib/features/library/documents';
@@ -12,10 +13,14 @@ import { messageOf } from '@/lib/i18n/messageOf';
 import type { Document } from '@/lib/model/document';
 import type { Page } from '@/lib/model/page';
 import { Button } from '../Button';
+import { DragOutHandle } from '../desktop/DragOutHandle';
 import { EmptyState } from '../EmptyState';
+import { ExportSheet } from '../export/ExportSheet';
+import { PasswordSheet } from '../export/PasswordSheet';
 import type { HeaderProps } from '../Header';
 import { IconButton } from '../IconButton';
 import { Screen } from '../Screen';
+import { COLUMN_WIDTH } from '../theme';
 import { CategorySheet } from './CategorySheet';
 import { DocumentMenu, type ViewerSheet } from './DocumentMenu';
 import { DocumentPages } from './DocumentPages';
@@ -57,6 +62,7 @@ function OpenDocument({
   useEffect(() => onMarkupChange(() => selectionStore.setState(null, true)), [selectionStore]);
 
   const progress = ocr === 'pending' || ocr === 'done' ? t(`viewer.ocr.${ocr}`) : null;
+  const roomy = useWindowDimensions().width >= COLUMN_WIDTH;
   const closeSheet = () => setSheet(null);
   return (
     <Screen
@@ -66,6 +72,7 @@ function OpenDocument({
       subtitle={[t('common.pages', { count: pages.length }), progress].filter(Boolean).join(' · ')}
       actions={
         <>
+          {roomy && <DragOutHandle document={document} />}
           {actions?.(current)}
           <IconButton icon="dots-vertical" label={t('common.more')} onPress={() => setSheet('menu')} />
         </>
@@ -102,6 +109,8 @@ function OpenDocument({
       />
       {sheet === 'menu' && <DocumentMenu document={document} page={current} onSheet={setSheet} onDeleted={onDeleted} />}
       {sheet === 'category' && <CategorySheet document={document} onClose={closeSheet} />}
+      {sheet === 'export' && <ExportSheet documentId={id} onClose={closeSheet} />}
+      {sheet === 'password' && <PasswordSheet documentId={id} onClose={closeSheet} />}
     </Screen>
   );
 }

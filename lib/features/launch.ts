@@ -1,12 +1,17 @@
 import { create } from 'zustand';
+import { i18n } from '@/lib/i18n';
 import { documentPicker } from '@/lib/platform/documentPicker';
+import { keepInstalled } from '@/lib/platform/installation';
 import { photoPicker } from '@/lib/platform/photoPicker';
 import { session } from '@/lib/platform/session';
 import { startPro } from './pro/purchases';
-import { attempt } from './notices/notices';
+import { judgeStorage } from './backup/reminder';
+import { clearTemporaryFiles } from './export/deliver';
+import { attempt, notify } from './notices/notices';
 import { startReading } from './reading/queue';
 import { startSync } from './sync/sync';
 import { startIndexing } from './search/searchIndex';
+import { startSystemSearch } from './systemSearch/systemSearch';
 import { purgeExpired } from './trash/trash';
 import { followLanguageSetting } from './settings/language';
 import { openLibrary } from './storage/openLibrary';
@@ -19,12 +24,15 @@ async function open() {
   followLanguageSetting();
   await session.claimLibrary(() => useLaunch.setState({ state: 'openElsewhere' }));
   await openLibrary();
-  void session.keepStorage();
+  void judgeStorage();
   startPro();
   startReading();
   startIndexing();
   startSync();
+  startSystemSearch();
+  keepInstalled(() => notify({ kind: 'info', message: i18n.t('desktop.updateWaits') })).catch(console.warn);
   documentPicker.clearLeftovers();
+  clearTemporaryFiles();
   await attempt(purgeExpired);
   photoPicker.clearLeftovers();
 }

@@ -8,8 +8,8 @@ import { derivedFile } from '../storage/storedFiles';
 const making = new Map<string, Promise<void>>();
 
 /** Two 32-bit multiplicative hashes: a clash would export the layers of other boxes. */
-function fingerprint(blackouts: Rect<'page'>[]) {
-  const text = blackouts.map(({ x, y, width, height }) => [x, y, width, height]).join(';');
+function fingerprint(recipe: object) {
+  const text = JSON.stringify(recipe);
   return [0x01000193, 0x5bd1e995]
     .map((factor) => {
       let hash = text.length;
@@ -19,9 +19,9 @@ function fingerprint(blackouts: Rect<'page'>[]) {
     .join('-');
 }
 
-/** The name of a file derived from the page with these boxes blacked out. It is made if missing. */
-export async function storedOnce(page: Page, blackouts: Rect<'page'>[], what: string, make: () => Promise<Bytes>) {
-  const name = derivedFile(page, `${fingerprint(blackouts)}.${what}`);
+/** The name of a file derived from the page by this recipe, such as the boxes to black out. It is made if missing. */
+export async function storedOnce(page: Page, recipe: object, what: string, make: () => Promise<Bytes>) {
+  const name = derivedFile(page, `${fingerprint(recipe)}.${what}`);
   async function store() {
     if (!(await files.has(name))) await files.write(name, await make());
   }

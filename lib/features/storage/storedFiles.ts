@@ -21,7 +21,8 @@ export const derivedFile = (page: Pick<Page, 'revision'>, what: string) => `${pa
 
 export const keysOf = (page: Pick<Page, 'revision' | 'source'>) => [page.revision, keyOf(page.source.file)];
 
-async function removeUnnamed(names: string[]) {
+/** Removes those of the files that no page names. */
+export async function removeUnnamed(names: string[]) {
   const rows = await read((db) =>
     db.select({ revision: pages.revision, file: sql<string>`${pages.source} ->> 'file'` }).from(pages),
   );

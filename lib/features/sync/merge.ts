@@ -1,12 +1,15 @@
 import { COLUMNS, keyOf, parentKeyOf, parentsFirst, type Row } from './rows';
 import { rescueEdited } from './rescue';
-import { hasSeen, isLater, type StampedRow, type State } from './state';
+import { hasSeen, isLater, type Dot, type StampedRow, type State } from './state';
 
 export interface Merged {
   state: State;
   /** Rows to add as new changes, so that what lost a conflict is still there. */
   kept: Row[];
 }
+
+/** The actor of a row that a merge has added. Nobody has seen it, so further merges treat the row as a fresh edit. */
+const UNSIGNED = 'unsigned';
 
 function latestOfEach(a: StampedRow, b: StampedRow): StampedRow {
   const merged = { ...a, values: { ...a.values }, dots: { ...a.dots } };
@@ -18,11 +21,14 @@ function latestOfEach(a: StampedRow, b: StampedRow): StampedRow {
 }
 
 /** A redaction that two devices moved at once stays in both places. */
-function displacedRedaction([a, rowA]: [State, StampedRow], [b, rowB]: [State, StampedRow]): Row[] {
+function displacedRedaction([a, rowA]: [State, StampedRow], [b, rowB]: [State, StampedRow]): StampedRow[] {
   if (rowA.values.kind !== 'redaction' || rowA.values.geometry === rowB.values.geometry) return [];
   if (hasSeen(b, rowA.dots.geometry) || hasSeen(a, rowB.dots.geometry)) return [];
   const { table, id, values, dots } = isLater(rowA.dots.geometry, rowB.dots.geometry) ? rowB : rowA;
-  return [{ table, id: `${id}~${dots.geometry[0]}`, values }];
+  const dot: Dot = [dots.geometry[0], UNSIGNED];
+  return [
+    { table, id: `${id}~${dot[0]}`, values, dots: Object.fromEntries(COLUMNS[table].map((column) => [column, dot])) },
+  ];
 }
 
 /**
@@ -35,10 +41,10 @@ function isNewsTo(other: State, { table, dots }: StampedRow) {
 }
 
 /** Commutative and idempotent, so entries may arrive in any order and any number of times. */
-export function merge(a: State, b: State, now: number): Merged {
+function merge(a: State, b: State, now: number): Merged {
   const [inA, inB] = [a, b].map(({ rows }) => new Map(rows.map((row) => [keyOf(row), row])));
   const merged = new Map<string, StampedRow>();
-  const kept: Row[] = [];
+  const displaced: StampedRow[] = [];
 
   for (const row of [...new Map([...inA, ...inB]).values()].sort(parentsFirst)) {
     const [key, parentKey] = [keyOf(row), parentKeyOf(row)];
@@ -46,22 +52,30 @@ export function merge(a: State, b: State, now: number): Merged {
     if (parentKey && !merged.has(parentKey)) continue;
     if (rowA && rowB) {
       merged.set(key, latestOfEach(rowA, rowB));
-      kept.push(...displacedRedaction([a, rowA], [b, rowB]));
+      displaced.push(...displacedRedaction([a, rowA], [b, rowB]));
     } else if (isNewsTo(rowA ? b : a, row)) merged.set(key, row);
   }
 
+  for (const row of displaced) if (!merged.has(keyOf(row))) merged.set(keyOf(row), row);
+
   const isGone = (key: string) => !merged.has(key);
-  kept.push(...rescueEdited(a, b, isGone, now), ...rescueEdited(b, a, isGone, now));
+  const kept = [...rescueEdited(a, b, isGone, now), ...rescueEdited(b, a, isGone, now)];
   const actors = Object.keys({ ...a.seen, ...b.seen });
   const seen = Object.fromEntries(actors.map((actor) => [actor, Math.max(a.seen[actor] ?? 0, b.seen[actor] ?? 0)]));
-  return { state: { seen, rows: [...merged.values()] }, kept };
+  return { state: { seen, rows: [...merged.values()].sort(parentsFirst) }, kept };
 }
 
-export const mergeAll = (own: State, others: State[], now: number) =>
-  others.reduce<Merged>(
-    ({ state, kept }, other) => {
-      const next = merge(state, other, now);
-      return { state: next.state, kept: [...kept, ...next.kept] };
-    },
-    { state: own, kept: [] },
-  );
+export function mergeAll(own: State, others: State[], now: number): Merged {
+  let state = own;
+  const rescued: Row[] = [];
+  for (const other of others) {
+    const next = merge(state, other, now);
+    state = next.state;
+    rescued.push(...next.kept);
+  }
+  const isAdded = ({ dots }: StampedRow) => dots.geometry?.[1] === UNSIGNED;
+  return {
+    state: { seen: state.seen, rows: state.rows.filter((row) => !isAdded(row)) },
+    kept: [...state.rows.filter(isAdded), ...rescued],
+  };
+}

@@ -53,7 +53,7 @@ async function takeIn(round: Round, scope: string, arrivals: Arrival[]): Promise
     const pagesNow = () => db.select().from(pages).where(eq(pages.documentId, scope));
     const before = await pagesNow();
     await replaceState(db, scope, own, state, round.newId);
-    await putRows(db, kept, round.newId);
+    await putRows(db, kept, 'keep', round.newId);
     const revisions = new Set((await pagesNow()).map(({ revision }) => revision));
     return { former: before.filter(({ revision }) => !revisions.has(revision)) };
   });

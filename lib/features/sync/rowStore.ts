@@ -41,8 +41,8 @@ const TEXT_STATE = sql`CASE
   WHEN EXISTS (SELECT 1 FROM page_texts WHERE page_texts.id = pages.id AND text ->> 'frame' IS source ->> 'frame') THEN 'done'
   WHEN source ->> 'kind' = 'pdf' THEN 'unread' ELSE 'pending' END`;
 
-/** Inserts or updates rows, parents first. A page's revision and state of recognition are this device's own. */
-export async function putRows(db: Database, rows: Row[], newId: () => string) {
+/** Writes rows, parents first. A page's revision and state of recognition are this device's own. */
+export async function putRows(db: Database, rows: Row[], existing: 'keep' | 'replace', newId: () => string) {
   for (const { table, id, values } of rows) {
     const columns = COLUMNS[table];
     const own = table === 'pages' ? { revision: newId(), text_state: 'pending' } : {};
@@ -50,7 +50,7 @@ export async function putRows(db: Database, rows: Row[], newId: () => string) {
     const updates = columns.map((column) => `${column} = excluded.${column}`);
     if (table === 'pages') updates.push('revision = iif(source = excluded.source, revision, excluded.revision)');
     await db.run(sql`INSERT INTO ${sql.raw(table)} (id, ${namesOf([...columns, ...Object.keys(own)])})
-      VALUES (${listOf(cells)}) ON CONFLICT (id) DO UPDATE SET ${namesOf(updates)}`);
+      VALUES (${listOf(cells)}) ON CONFLICT (id) DO UPDATE SET ${namesOf(updates)} WHERE ${Number(existing === 'replace')}`);
   }
   const pageIds = rows.filter(({ table }) => table === 'pages' || table === 'page_texts').map(({ id }) => id);
   if (pageIds.length === 0) return;

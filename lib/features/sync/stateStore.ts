@@ -75,7 +75,7 @@ export async function replaceState(db: Database, id: string, before: State, afte
 
   await tick(db, Math.max(...Object.values(after.seen)));
   for (const row of before.rows) if (!remaining.has(keyOf(row))) await deleteRow(db, row);
-  await putRows(db, changed, newId);
+  await putRows(db, changed, 'replace', newId);
   for (const { table, id: rowId, dots } of changed) {
     await db
       .insert(changes)

@@ -9,3 +9,13 @@ export interface Folder {
   /** A file that is gone already is no failure. */
   remove(name: string): Promise<void>;
 }
+
+/** Where a folder is to be found. Choosing and allowing need a press. */
+export interface FolderPlace {
+  /** Lets the user pick the place, where there is a choice. False if they cancel. */
+  choose(): Promise<boolean>;
+  /** Null while the place cannot be reached. */
+  open(): Promise<Folder | null>;
+  /** Asks again for access that has lapsed. */
+  allow(): Promise<void>;
+}

@@ -1,7 +1,9 @@
+import { Platform } from 'react-native';
 import type { Session } from './types';
 
-/** A phone runs one copy of the app and never clears its documents. */
 export const session: Session = {
+  // A phone runs one copy of the app.
   claimLibrary: async () => {},
-  keepStorage: async () => true,
+  // An iPhone's own device backup takes the library along; Android's is switched off.
+  keepStorage: async () => Platform.OS === 'ios',
 };

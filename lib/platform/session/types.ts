@@ -1,6 +1,6 @@
 export interface Session {
   /** Resolves once no other window has the library open. `onWaiting` is called if one has. */
   claimLibrary(onWaiting: () => void): Promise<void>;
-  /** Asks the system never to clear the library to make room; true if it agrees. */
+  /** Asks the system to keep the library safe. False where a backup is the only protection. */
   keepStorage(): Promise<boolean>;
 }

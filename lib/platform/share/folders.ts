@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { freeName } from '@/lib/model/freeName';
 import { Problem } from '@/lib/model/problem';
 import { newId } from '../ids';
 import type { ExportedFile } from './types';
@@ -29,18 +30,9 @@ export const pickFolder = () =>
 
 /** A name that is taken gets a number. */
 export function writeInto(folder: Directory, files: ExportedFile[]) {
-  // iCloud lists a file that is not downloaded as `.name.icloud`.
-  const plain = (name: string) =>
-    name
-      .replace(/^\.(.+)\.icloud$/, '$1')
-      .normalize('NFC')
-      .toLowerCase();
-  const taken = new Set(folder.list().map((entry) => plain(entry.name)));
   for (const { name, mimeType, bytes } of files) {
-    let free = name;
-    for (let copy = 2; taken.has(plain(free)); copy++) free = name.replace(/(\.\w+)?$/, ` (${copy})$1`);
-    taken.add(plain(free));
-    const file = folder.createFile(free, mimeType);
+    const taken = folder.list().map((entry) => entry.name);
+    const file = folder.createFile(freeName(name, taken), mimeType);
     try {
       file.write(bytes);
     } catch (error) {

@@ -6,14 +6,13 @@ import {
   CloudStorageScope,
   type CloudStorageError,
 } from 'react-native-cloud-storage';
+import { withoutPlaceholder } from '@/lib/model/freeName';
 import type { Folder } from '../folder/types';
 import { newId } from '../ids';
 import { SYNC_FOLDER, type SyncPlace } from './types';
 
 const cloud = new CloudStorage(CloudStorageProvider.ICloud, { scope: CloudStorageScope.Documents });
 
-/** iOS lists a file that it has not downloaded as `.name.icloud`. */
-const PLACEHOLDER = /^\.(.+)\.icloud$/;
 const pathOf = (name: string) => `${SYNC_FOLDER}/${name}`;
 
 /** The library moves bytes only from file to file, and wants a path, not an address. */
@@ -27,7 +26,7 @@ async function throughTemporaryFile<T>(work: (file: File, path: string) => Promi
 }
 
 const folder: Folder = {
-  list: async () => (await cloud.readdir(SYNC_FOLDER)).map((name) => name.replace(PLACEHOLDER, '$1')),
+  list: async () => (await cloud.readdir(SYNC_FOLDER)).map(withoutPlaceholder),
   read: (name) =>
     throughTemporaryFile(async (file, path) => {
       try {

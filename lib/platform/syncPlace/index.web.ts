@@ -1,19 +1,7 @@
-import { browserFolder, nullOn } from '../folder/browserFolder';
-import { canPickDirectories, pickedDirectory } from '../folder/pickedDirectory';
+import { canPickDirectories, pickedFolder } from '../folder/pickedFolder';
 import { SYNC_FOLDER, type SyncPlace } from './types';
 
-const picked = pickedDirectory('sync');
-
 export const syncPlace = {
-  ...picked,
+  ...pickedFolder('sync', SYNC_FOLDER),
   kind: canPickDirectories() ? 'picked' : 'none',
-  async open() {
-    const parent = await picked.open();
-    if (!parent) return null;
-    const directory =
-      parent.name === SYNC_FOLDER
-        ? parent
-        : await parent.getDirectoryHandle(SYNC_FOLDER, { create: true }).catch(nullOn('NotFoundError'));
-    return directory && browserFolder(directory);
-  },
 } satisfies SyncPlace;

@@ -70,6 +70,12 @@ CREATE TABLE workflows (
   created_at INTEGER NOT NULL
 );
 
+CREATE TABLE search_copies (
+  name TEXT PRIMARY KEY,
+  document_id TEXT NOT NULL,
+  stamp INTEGER NOT NULL
+);
+
 CREATE TABLE preferences (
   key TEXT PRIMARY KEY,
   value TEXT NOT NULL

@@ -1,0 +1,3 @@
+import type { DragOut } from './types';
+
+export const dragOut = null as DragOut;
