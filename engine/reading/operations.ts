@@ -3,6 +3,7 @@ import type { PageSource, PhotoSource } from '@/lib/model/page';
 import { shrunkTo } from '@/lib/model/photoFile';
 import type { Sheet } from '@/lib/model/recognition';
 import { canvasOf, encodeJpeg } from '../canvas';
+import { pdfPageRaster } from '../pdf/render';
 import { flatPage, naturalSize } from '../photo/flatPage';
 import { evenPage } from '../picture/evenPage';
 import { createRaster } from '../raster';
@@ -19,12 +20,14 @@ export interface PageToRead {
   known: Rect<'fraction'>[];
 }
 
+const PDF_DPI = 300;
 const UPRIGHT_PIXELS = 1_500_000;
 
 /** The recogniser's own picture, which is the same whatever filter is shown. */
 async function greyPage({ source, quarters, known }: PageToRead, context: EngineContext) {
-  if (source.kind !== 'photo') throw new Error('Only photos are read');
-  const page = greyOf(await evenPage(source, context));
+  const page = greyOf(
+    await (source.kind === 'photo' ? evenPage(source, context) : pdfPageRaster(source, context, { dpi: PDF_DPI })),
+  );
   for (const box of known) whiten(page, box);
   return turnedPlane(page, quarters);
 }

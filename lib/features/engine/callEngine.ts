@@ -86,7 +86,7 @@ export async function callEngine<Name extends OperationName>(
   name: Name,
   input: InputOf<Name>,
   options: CallOptions = {},
-) {
+): Promise<OutputOf<Name>> {
   const call = () => callOnce(name, input, options) as Promise<OutputOf<Name>>;
   return call().catch((error) =>
     error instanceof Problem && error.code === ENGINE_STOPPED ? call() : Promise.reject(error),

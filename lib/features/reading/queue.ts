@@ -1,11 +1,12 @@
 import { and, count, desc, eq, inArray, isNull } from 'drizzle-orm';
 import { create } from 'zustand';
 import type { Page, TextState } from '@/lib/model/page';
+import { callEngine } from '../engine/callEngine';
 import { isPro, mayRecognise, onTierChange } from '../pro/limits';
 import { onWrite, read, type Database } from '../storage/database';
 import { documents, pages } from '../storage/tables';
 import { recognisePage } from './recognisePage';
-import { readingKey, storeFailure, storeRecognition, withdrawEarlyText } from './storeText';
+import { readingKey, storeFailure, storeOwnText, storeRecognition, withdrawEarlyText } from './storeText';
 
 // The pages' own states are the queue, so it survives a restart and has nothing to keep in step.
 
@@ -47,7 +48,12 @@ async function selectWaiting(db: Database) {
 
 async function readPage(page: Page, signal: AbortSignal) {
   try {
-    await storeRecognition(page, await recognisePage(page, signal));
+    const { source } = page;
+    if (source.kind === 'photo' || page.textState === 'pending')
+      return await storeRecognition(page, await recognisePage(page, signal));
+    const options = { background: true, affinity: source.file, pinned: true, signal };
+    const { words, needsRecognition } = await callEngine('readPdfText', { source }, options);
+    await storeOwnText(page, words, needsRecognition ? 'pending' : 'done');
   } catch {
     if (!signal.aborted)
       await storeFailure(page).catch(() => useStuck.setState((ids) => new Set(ids).add(page.id), true));

@@ -1,7 +1,7 @@
 import { turnedSize } from '@/lib/model/frame';
 import type { Turn } from '@/lib/model/geometry';
 import { isPhotoPage, sizeOf, type Page } from '@/lib/model/page';
-import { arrange } from '@/lib/model/textDirection';
+import { arrange, joinedWords, turnedWords } from '@/lib/model/textDirection';
 import type { Word } from '@/lib/model/word';
 import { recogniser } from '@/lib/platform/recogniser';
 import { callEngine } from '../engine/callEngine';
@@ -19,20 +19,22 @@ export interface Recognition {
 export const prepareLayers = (page: Page, signal?: AbortSignal) =>
   isPhotoPage(page) ? storedLayers(page, [], { background: true, signal }).catch(() => {}) : undefined;
 
+/** On a PDF's page, only what its own text does not cover is recognised. */
 export async function recognisePage(page: Page, signal: AbortSignal): Promise<Recognition> {
   const { source } = page;
-  const options = { background: true, affinity: source.file, signal };
+  const options = { background: true, affinity: source.file, pinned: source.kind === 'pdf', signal };
+  const own = source.kind === 'pdf' ? (await callEngine('readPdfText', { source }, options)).words : [];
   let layers: Promise<unknown> | undefined;
 
   // The worker that made the recogniser's picture still holds the page, and has nothing to do while it is read.
-  async function thenLayers<T>(picture: Promise<T>): Promise<Awaited<T>> {
+  async function thenLayers<T>(picture: Promise<T>): Promise<T> {
     const made = await picture;
     layers ??= prepareLayers(page, signal);
     return made;
   }
 
   function read(quarters: Turn, most?: number) {
-    const input = { source, quarters, known: [] };
+    const input = { source, quarters, known: own.map(({ box }) => box) };
     const pictures = {
       sheet: () => thenLayers(callEngine('pageSheet', input, options)),
       strips: () => thenLayers(callEngine('pageStrips', { ...input, most }, options)),
@@ -41,5 +43,6 @@ export async function recognisePage(page: Page, signal: AbortSignal): Promise<Re
   }
 
   const { phrases, quarters } = await readUpright(read, sizeOf(page));
-  return { words: arrange(phrases, turnedSize(sizeOf(page), quarters)), quarters };
+  const words = arrange(phrases, turnedSize(sizeOf(page), quarters));
+  return { words: joinedWords([turnedWords(own, quarters), words]), quarters };
 }
