@@ -1,11 +1,13 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import type { ProductId } from '@/lib/features/pro/entitlement';
 import type { Offer } from '@/lib/features/pro/entitlementService';
 import { FREE_LIMITS } from '@/lib/features/pro/limits';
 import { buy, offersQuery, queuedPurchase, restorePurchases } from '@/lib/features/pro/purchases';
+import { trialCalendarFile } from '@/lib/features/pro/trial';
+import { share } from '@/lib/platform/share';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { goBack } from '../Header';
@@ -16,6 +18,12 @@ import { Text } from '../Text';
 import { space } from '../theme';
 import { Benefits } from './Benefits';
 import { usePlan } from './usePlan';
+
+function addReminder(trialEndsAt: number) {
+  const file = trialCalendarFile(trialEndsAt);
+  // Browsers' share sheets refuse calendar files.
+  return share.openSheet && Platform.OS !== 'web' ? share.openSheet(file) : share.save([file]);
+}
 
 function Checkout({ offer, onTrial }: { offer: Offer; onTrial(): void }) {
   const { t } = useTranslation();
@@ -48,6 +56,7 @@ function Checkout({ offer, onTrial }: { offer: Offer; onTrial(): void }) {
 export function Paywall({ reason }: { reason?: string }) {
   const { t, i18n } = useTranslation();
   const plan = usePlan();
+  const { trialEndsAt } = plan;
   const queued = queuedPurchase.useValue();
   const { data: offers = [] } = useQuery(offersQuery(i18n.language));
   const [chosen, choose] = useState<ProductId>('yearly');
@@ -63,6 +72,14 @@ export function Paywall({ reason }: { reason?: string }) {
   return (
     <Screen icon="star-four-points-outline" title={t('pro.title')} subtitle={t('pro.subtitle')} footer={footer}>
       {plan.isPro && <Banner kind="success" message={plan.summary} />}
+      {trialEndsAt !== null && (
+        <Button
+          look="outlined"
+          icon="calendar-plus"
+          label={t('pro.addReminder')}
+          onPress={() => addReminder(trialEndsAt)}
+        />
+      )}
       {!plan.isPro && reason === 'signing' && (
         <Banner message={t('pro.reasons.signing', { limit: FREE_LIMITS.signedDocuments })} />
       )}
