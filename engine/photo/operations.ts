@@ -6,6 +6,7 @@ import { canvasOf, createCanvas, encodeJpeg } from '../canvas';
 import type { EngineContext } from '../runtime/context';
 import { openPhoto } from './decode';
 import { findPage } from './outline/findPage';
+import { fittedTo } from './planes';
 import { sharpnessOf } from './sharpness';
 
 interface Inspection {
@@ -26,8 +27,7 @@ export async function inspectPhoto({ file, mode, crop: given }: Inspection, cont
 /** The whole photo as a JPEG, for cropping by hand. */
 export async function previewPhoto(input: { file: string; longestSide: number }, context: EngineContext) {
   const { raster } = await openPhoto(input.file, context);
-  const scale = Math.min(1, input.longestSide / Math.max(raster.width, raster.height));
-  const [width, height] = [raster.width, raster.height].map((side) => Math.max(1, Math.round(side * scale)));
+  const { width, height } = fittedTo(raster, input.longestSide);
   const canvas = createCanvas({ width, height });
   canvas.imageSmoothingQuality = 'high';
   canvas.drawImage(canvasOf(raster).canvas, 0, 0, width, height);
@@ -37,6 +37,6 @@ export async function previewPhoto(input: { file: string; longestSide: number },
 /** The page in a frame of the camera's preview, and how sharp the frame is, from 0 to 1. */
 export function findOutline({ width, height, rgba }: Size & { rgba: Uint8Array }) {
   const data = new Uint8ClampedArray(rgba);
-  const quad = findPage({ width, height, data });
+  const quad = findPage({ width, height, data }, 'live');
   return { quad, sharpness: sharpnessOf({ width, height, data }) };
 }

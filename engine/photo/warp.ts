@@ -1,12 +1,10 @@
 import { pageToPhoto, type Frame } from '@/lib/model/frame';
 import type { Size } from '@/lib/model/geometry';
 import { createRaster, type Raster } from '../raster';
+import { LANES, wordsOf } from './planes';
 
 /** The frame's map is worked out at the corners of cells this many pixels wide, and taken as linear between them. */
 const CELL = 16;
-const LANES = 0x00ff00ff;
-
-const wordsOf = ({ data }: Raster) => new Int32Array(data.buffer, data.byteOffset, data.length / 4);
 
 /** Cuts the page out of its photo, flat and turned. */
 export function warp(photo: Raster, frame: Frame, { width, height }: Size): Raster {
