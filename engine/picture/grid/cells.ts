@@ -1,5 +1,5 @@
 import type { Size } from '@/lib/model/geometry';
-import { createPlane, pixelsOf, type Plane, type Raster } from '../../raster';
+import { createPlane, pixelsOf, type Plane, type Raster } from '@/engine/raster';
 
 /** Red, green and blue. */
 export type Channels = Plane[];

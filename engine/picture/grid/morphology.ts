@@ -1,4 +1,4 @@
-import { createPlane, type Plane } from '../../raster';
+import { createPlane, type Plane } from '@/engine/raster';
 
 /** The larger of two bytes without a branch, which noise would have mispredicted half the time. */
 export const larger = (a: number, b: number) => a - ((a - b) & ((a - b) >> 31));

@@ -1,4 +1,4 @@
-import type { Plane } from '../../raster';
+import type { Plane } from '@/engine/raster';
 
 /** Set cells that touch side to side. The bounds are inclusive. */
 export interface Region {

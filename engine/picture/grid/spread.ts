@@ -1,4 +1,4 @@
-import type { Plane } from '../../raster';
+import type { Plane } from '@/engine/raster';
 import { gridOf, planeLike } from './cells';
 
 function halved({ width, height, values }: Plane, known: Plane) {

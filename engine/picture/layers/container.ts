@@ -1,6 +1,6 @@
 import type { Bytes } from '@/lib/model/bytes';
 import type { Rect, Size } from '@/lib/model/geometry';
-import type { Rgb } from '../../raster';
+import type { Rgb } from '@/engine/raster';
 
 export interface Encoded extends Size {
   bytes: Bytes;

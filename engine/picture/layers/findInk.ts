@@ -1,5 +1,5 @@
 import { clamp } from '@/lib/model/geometry';
-import { createPlane, type Plane } from '../../raster';
+import { createPlane, type Plane } from '@/engine/raster';
 import { planeLike } from '../grid/cells';
 import { eroded, larger, smaller } from '../grid/morphology';
 import type { Survey } from './survey';

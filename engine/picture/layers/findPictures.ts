@@ -1,5 +1,5 @@
 import type { Rect } from '@/lib/model/geometry';
-import type { Plane } from '../../raster';
+import type { Plane } from '@/engine/raster';
 import { planeLike, quantileOf } from '../grid/cells';
 import { closed, dilated, eroded } from '../grid/morphology';
 import { mark, meanOver, regionsOf, type Region } from '../grid/regions';

@@ -1,5 +1,5 @@
 import { clamp } from '@/lib/model/geometry';
-import { createRaster, pixelOf, pixelsOf, type Raster, type Rgb } from '../../raster';
+import { createRaster, pixelOf, pixelsOf, type Raster, type Rgb } from '@/engine/raster';
 import { channelsLike, quantileOf, type Channels } from '../grid/cells';
 import { dilated } from '../grid/morphology';
 import type { Ink } from './findInk';

@@ -1,6 +1,6 @@
 import type { Bytes } from '@/lib/model/bytes';
 import { inflate, type Rect, type Size } from '@/lib/model/geometry';
-import { fillRect, type Raster, type Rgb } from '../../raster';
+import { fillRect, type Raster, type Rgb } from '@/engine/raster';
 import { histogramOf } from '../grid/cells';
 import { findInk } from './findInk';
 import { findPictures } from './findPictures';

@@ -1,4 +1,4 @@
-import { createPlane, pixelsOf, type Plane, type Raster } from '../../raster';
+import { createPlane, pixelsOf, type Plane, type Raster } from '@/engine/raster';
 import { brightnessOf, cellColours, cellSide, luma, planeLike, type Channels } from '../grid/cells';
 import { closed, larger, smaller } from '../grid/morphology';
 

@@ -1,5 +1,5 @@
 import type { Rect } from '@/lib/model/geometry';
-import { createPlane, createRaster, pixelOf, pixelsOf, WHITE, type Plane, type Raster } from '../../raster';
+import { createPlane, createRaster, pixelOf, pixelsOf, WHITE, type Plane, type Raster } from '@/engine/raster';
 import { dilated } from '../grid/morphology';
 import { OUTLINE, type Ink } from './findInk';
 import type { Pictures } from './findPictures';

@@ -1,5 +1,5 @@
 import { clamp } from '@/lib/model/geometry';
-import { createRaster, pixelOf, pixelsOf, type Raster } from '../../raster';
+import { createRaster, pixelOf, pixelsOf, type Raster } from '@/engine/raster';
 import type { Channels } from '../grid/cells';
 import { smaller } from '../grid/morphology';
 

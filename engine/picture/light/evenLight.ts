@@ -1,5 +1,5 @@
 import { clamp } from '@/lib/model/geometry';
-import type { Plane, Raster } from '../../raster';
+import type { Plane, Raster } from '@/engine/raster';
 import {
   brightnessOf,
   cellColours,

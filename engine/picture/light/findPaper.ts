@@ -1,4 +1,4 @@
-import type { Plane } from '../../raster';
+import type { Plane } from '@/engine/raster';
 import { planeLike, type Channels } from '../grid/cells';
 import { dilated, flooded, larger, opened } from '../grid/morphology';
 import { mark, meanOver, regionsOf, type Region } from '../grid/regions';

@@ -1,4 +1,4 @@
-import type { Plane } from '../../raster';
+import type { Plane } from '@/engine/raster';
 import { luma } from '../grid/cells';
 import { opened } from '../grid/morphology';
 import type { Paper } from './findPaper';
