@@ -16,7 +16,7 @@ export async function openHarness(entry: string) {
   for (const name of readdirSync(WEB_PUBLIC)) symlinkSync(resolve(WEB_PUBLIC, name), join(folder, name));
   writeFileSync(
     join(folder, 'harness.html'),
-    '<!doctype html><meta charset="utf-8"><script src="harness.js"></script>',
+    '<!doctype html><meta charset="utf-8"><link rel="icon" href="data:,"><script src="harness.js"></script>',
   );
   await bundle(entry, join(folder, 'harness.js'), { globalName: 'harness', minify: false });
   const server = await serve(folder, 0);

@@ -1,4 +1,4 @@
-import { centreYOf, heightOf, type Blob } from './blobs';
+import { centreXOf, centreYOf, heightOf, type Blob } from './blobs';
 import { median, quantile } from './quantile';
 
 /** Letters side by side, left to right. */
@@ -17,10 +17,10 @@ interface Growing {
   height: number;
 }
 
-function misfit(chain: Growing, letter: Blob) {
+function misfit(chain: Growing, letter: Blob, level: number) {
   const height = heightOf(letter);
   const taller = Math.max(height, chain.height);
-  const rise = Math.abs(centreYOf(letter) - chain.centre) / taller;
+  const rise = Math.abs(level - chain.centre) / taller;
   if (rise > 0.45 || taller > 2.1 * Math.min(height, chain.height)) return Infinity;
   const gap = Math.max(0, letter.left - chain.right) / taller;
   if (gap > LETTER_GAP) return Infinity;
@@ -30,17 +30,18 @@ function misfit(chain: Growing, letter: Blob) {
 }
 
 /** Sweeps across the page, adding each letter to the chain that it continues best. */
-export function chainLetters(letters: Blob[]): Chain[] {
+export function chainLetters(letters: Blob[], slope = 0): Chain[] {
   const chains: Chain[] = [];
   let open: Growing[] = [];
   [...letters]
     .sort((a, b) => a.left - b.left)
     .forEach((letter, i) => {
       if (i % 64 === 0) open = open.filter((chain) => letter.left - chain.right < 2.1 * LETTER_GAP * chain.height);
+      const level = centreYOf(letter) - slope * centreXOf(letter);
       let best: Growing | undefined;
       let least = Infinity;
       for (const chain of open) {
-        const cost = misfit(chain, letter);
+        const cost = misfit(chain, letter, level);
         if (cost < least) [best, least] = [chain, cost];
       }
       if (!best) {
@@ -49,7 +50,7 @@ export function chainLetters(letters: Blob[]): Chain[] {
       }
       const share = Math.max(FOLLOW, 1 / best.letters.push(letter));
       best.right = Math.max(best.right, letter.right);
-      best.centre += share * (centreYOf(letter) - best.centre);
+      best.centre += share * (level - best.centre);
       best.height += share * (heightOf(letter) - best.height);
     });
   return chains;

@@ -49,7 +49,8 @@ function lineOf(letters: Chain, slope: number, lightOnDark: boolean): Line {
     left: letters[0].left,
     right: Math.max(...letters.map((letter) => letter.right)),
     baseline,
-    height: Math.max(LEAST_LETTER, quantile(rises, 0.85)),
+    // A line with few tall letters would otherwise be measured by its short ones, and lose its ascenders and accents.
+    height: Math.max(LEAST_LETTER, quantile(rises, 0.85), Math.min(quantile(rises, 0.98), 1.55 * quantile(rises, 0.6))),
     blobs: letters,
     lightOnDark,
   };
@@ -77,6 +78,34 @@ function adopt(line: Line, blob: Blob) {
   if (blob.area < 0.008 * line.height ** 2 || widthOf(blob) > 4 * line.height) return;
   line.left = Math.min(line.left, blob.left);
   line.right = Math.max(line.right, blob.right);
+}
+
+/** In letter heights. */
+const MENDING = { gap: 1.5, step: 0.4, sizeRatio: 1.9 };
+
+/** How far apart two lines' baselines are where they meet, in letter heights; Infinity if they cannot be one line. */
+function stepBetween(first: Line, next: Line) {
+  const [lower, taller] = [Math.min(first.height, next.height), Math.max(first.height, next.height)];
+  if (next.left - first.right > MENDING.gap * taller || taller > MENDING.sizeRatio * lower) return Infinity;
+  const x = (next.left + Math.min(first.right, next.right)) / 2;
+  return Math.abs(first.baseline(x) - next.baseline(x)) / taller;
+}
+
+/** Faint or broken letters end a chain in mid-word. Pieces that stand on one baseline are made one line again. */
+function mended(pieces: Line[], slope: number) {
+  const lines: Line[] = [];
+  for (const piece of pieces.sort((a, b) => a.left - b.left)) {
+    const steps = lines.map((line) => stepBetween(line, piece));
+    const best = steps.indexOf(Math.min(...steps));
+    if (!(steps[best] < MENDING.step)) lines.push(piece);
+    else
+      lines[best] = lineOf(
+        [...lines[best].blobs, ...piece.blobs].sort((a, b) => a.left - b.left),
+        slope,
+        false,
+      );
+  }
+  return lines;
 }
 
 const strengthOf = ({ blobs, height }: Line) => height * blobs.length;
@@ -107,14 +136,18 @@ export function findLines(plane: Plane): { lines: Line[]; rules: Run[] } {
   const { blobs, rules } = withoutRules(all, usualHeight(all));
   const usual = usualHeight(blobs);
 
-  const chains = chainLetters(lettersAmong(blobs, usual));
-  const slope = slopeOf(chains);
+  const letters = lettersAmong(blobs, usual);
+  const slope = slopeOf(chainLetters(letters));
+  const chains = chainLetters(letters, slope);
   const dark = joinChains(chains, slope).filter((chain) => isPlausible(chain, usual));
   const light = joinChains(chainLetters(lettersAmong(connect(ink.light), usual)), slope).filter(
     (chain) => chain.length > 2,
   );
   const lines = withoutOverlaps([
-    ...dark.map((chain) => lineOf(chain, slope, false)),
+    ...mended(
+      dark.map((chain) => lineOf(chain, slope, false)),
+      slope,
+    ),
     ...light.map((chain) => lineOf(chain, slope, true)),
   ]);
 

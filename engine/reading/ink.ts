@@ -10,7 +10,7 @@ export interface Run {
 
 const TILE = 12;
 /** Ink is darker than the paper around it by this share of the contrast there, within these numbers of levels. */
-const INK = { share: 0.4, least: 18, most: 95 };
+const INK = { share: 0.3, least: 18, most: 95 };
 /** Under this mean level, the ground may be a dark panel with light print on it. */
 const DARK_GROUND = 150;
 

@@ -5,9 +5,8 @@ import { findLines, type Line } from './findLines';
 import type { Run } from './ink';
 import { layoutOf } from './planes';
 
-const T = (globalThis as any).T ?? {};
 /** Tesseract's networks take lines 36 pixels high, and read them best with the letters placed so. */
-const STRIP = { height: T.H ?? 36, letters: T.L ?? 22, baseline: T.B ?? 26.5, margin: T.M ?? 8 };
+const STRIP = { height: 36, letters: 19, baseline: 25.5, margin: 8 };
 /** Pixels of a strip between two ribs. */
 const RIB_STEP = 24;
 const WIDEST_STRIP = 8000;
@@ -35,10 +34,7 @@ function ownersOf({ width, height }: Plane, lines: Line[], rules: Run[]) {
 function ribsOf({ left, right, baseline, height }: Line) {
   const scale = height / STRIP.letters;
   const [from, to] = [left - STRIP.margin * scale, right + STRIP.margin * scale];
-  const width = Math.min(
-    WIDEST_STRIP,
-    Math.ceil(((T.X ?? 1) * Math.hypot(to - from, baseline(to) - baseline(from))) / scale),
-  );
+  const width = Math.min(WIDEST_STRIP, Math.ceil(Math.hypot(to - from, baseline(to) - baseline(from)) / scale));
   const steps = Math.ceil(width / RIB_STEP);
   const ribs = Array.from({ length: steps + 1 }, (_, i) => {
     const x = from + ((to - from) * i) / steps;
@@ -72,7 +68,7 @@ function clean(grey: Uint8Array, foreign: Uint8Array) {
   for (let rest = 0.02 * grey.length; ink < paper && (rest -= counts[ink]) > 0;) ink++;
   const levels = Uint8ClampedArray.from(
     counts,
-    (_, level) => 255 * clamp((level - ink) / Math.max(20, paper - ink), 0, 1) ** (T.G ?? 1),
+    (_, level) => 255 * clamp((level - ink) / Math.max(20, paper - ink), 0, 1),
   );
   for (let i = 0; i < grey.length; i++) grey[i] = foreign[i] ? 255 : levels[grey[i]];
 }

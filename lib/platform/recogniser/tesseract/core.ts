@@ -31,9 +31,6 @@ export interface Core {
   FS: { writeFile(path: string, bytes: Uint8Array): void; unlink(path: string): void };
   getPointer(object: object): number;
   destroy(object: object): void;
-  OEM_LSTM_ONLY: number;
-  RIL_WORD: number;
-  RIL_SYMBOL: number;
 }
 
 export interface StripWord {
@@ -43,14 +40,18 @@ export interface StripWord {
   characters: Edges[];
 }
 
-/** The engine has found the line and made it dark on white, so Tesseract's own layout and inversion stay off. */
-const SETTINGS = { tessedit_pageseg_mode: '13', tessedit_do_invert: '0', user_defined_dpi: '300' };
+// Tesseract's own enums. The module does not always set its copies of them.
+const LSTM_ONLY = 1;
+const [WORD, SYMBOL] = [3, 4];
+
+/** The engine has found the line and made it dark on white. Mode 7 is one line; the raw mode, 13, gives wrong boxes. */
+const SETTINGS = { tessedit_pageseg_mode: '7', tessedit_do_invert: '0', user_defined_dpi: '300' };
 
 /** Loads a language, and returns a function that reads one strip in it. */
 export function openLanguage(core: Core, code: string, model: Uint8Array) {
   const api = new core.TessBaseAPI();
   core.FS.writeFile(`/${code}.traineddata`, model);
-  const status = api.Init('/', code, core.OEM_LSTM_ONLY);
+  const status = api.Init('/', code, LSTM_ONLY);
   core.FS.unlink(`/${code}.traineddata`);
   if (status !== 0) throw new Error(`Tesseract could not load ${code}`);
   for (const [name, value] of Object.entries(SETTINGS)) api.SetVariable(name, value);
@@ -74,17 +75,17 @@ function wordsOf(core: Core, place: WordIterator) {
   const words: StripWord[] = [];
   if (core.getPointer(place) === 0) return words;
   do {
-    if (place.Empty(core.RIL_WORD)) continue;
-    if (place.IsAtBeginningOf(core.RIL_WORD)) {
+    if (place.Empty(WORD)) continue;
+    if (place.IsAtBeginningOf(WORD)) {
       words.push({
-        text: place.GetUTF8Text(core.RIL_WORD).trim(),
-        confidence: place.Confidence(core.RIL_WORD) / 100,
-        edges: place.getBoundingBox(core.RIL_WORD),
+        text: place.GetUTF8Text(WORD).trim(),
+        confidence: place.Confidence(WORD) / 100,
+        edges: place.getBoundingBox(WORD),
         characters: [],
       });
     }
-    words.at(-1)?.characters.push(place.getBoundingBox(core.RIL_SYMBOL));
-  } while (place.Next(core.RIL_SYMBOL));
+    words.at(-1)?.characters.push(place.getBoundingBox(SYMBOL));
+  } while (place.Next(SYMBOL));
   core.destroy(place);
   return words.filter(({ text }) => text);
 }
