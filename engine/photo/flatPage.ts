@@ -1,4 +1,4 @@
-import { turnedSize } from '@/lib/model/frame';
+import { isWholePhoto, turnedSize } from '@/lib/model/frame';
 import { distance, mapQuad, type Size } from '@/lib/model/geometry';
 import type { PhotoSource } from '@/lib/model/page';
 import { shrunkTo, WORKING_PIXELS } from '@/lib/model/photoFile';
@@ -7,8 +7,8 @@ import type { EngineContext } from '../runtime/context';
 import { openPhoto } from './decode';
 import { warp } from './warp';
 
-/** A4 at a little over 300 dpi, so that a flatbed's scan keeps its own pixels. */
-const MOST_PAGE_PIXELS = 9_200_000;
+/** A4 at a little over 300 dpi, so that a flatbed's scan keeps its own pixels, and at 250, past which a lens adds little. */
+const MOST_PIXELS = { uncropped: 9_200_000, cropped: 6_000_000 };
 
 /** The page's size in pixels at which nothing that the photo shows is lost, and nothing is made up. */
 export function naturalSize({ pixels, frame }: Pick<PhotoSource, 'pixels' | 'frame'>): Size {
@@ -23,7 +23,10 @@ export function naturalSize({ pixels, frame }: Pick<PhotoSource, 'pixels' | 'fra
   const scales = [seen.width / frame.size.width, seen.height / frame.size.height];
   const scale = Math.max(...scales);
   const evenlyScaled = { width: Math.round(frame.size.width * scale), height: Math.round(frame.size.height * scale) };
-  return shrunkTo(Math.min(...scales) > 0.988 * scale ? seen : evenlyScaled, MOST_PAGE_PIXELS);
+  return shrunkTo(
+    Math.min(...scales) > 0.988 * scale ? seen : evenlyScaled,
+    MOST_PIXELS[isWholePhoto(frame.crop) ? 'uncropped' : 'cropped'],
+  );
 }
 
 let latest: { key: string; page: Raster } | undefined;

@@ -18,6 +18,8 @@ export const WHOLE_PHOTO = cornersOf<'photo'>({ x: 0, y: 0, width: 1, height: 1 
 export const turnedSize = ({ width, height }: Size, quarters: number): Size =>
   quarters % 2 === 0 ? { width, height } : { width: height, height: width };
 
+export const isWholePhoto = (crop: Quad<'photo'>) => crop.every(({ x, y }) => x % 1 === 0 && y % 1 === 0);
+
 export type PageMap = (point: Point<'page'>) => Point<'page'>;
 
 const uprightCrop = ({ crop, turn }: Frame) => crop.map((_, i) => crop[(i + 4 - turn) % 4]) as Quad<'photo'>;

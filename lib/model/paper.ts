@@ -1,3 +1,4 @@
+import { isWholePhoto } from './frame';
 import type { Quad, Size } from './geometry';
 import { squareToQuad } from './homography';
 import type { CaptureMode } from './page';
@@ -51,7 +52,6 @@ function sidesOf(elongation: number, mode: CaptureMode, isWhole: boolean) {
 /** The size in points, before any turn, of the sheet that a crop shows. */
 export function paperSize(crop: Quad<'photo'>, pixels: Size, mode: CaptureMode): Size {
   const { ratio } = shapeOf(crop, pixels);
-  const isWhole = crop.every(({ x, y }) => x % 1 === 0 && y % 1 === 0);
-  const { short, long } = sidesOf(Math.max(ratio, 1 / ratio), mode, isWhole);
+  const { short, long } = sidesOf(Math.max(ratio, 1 / ratio), mode, isWholePhoto(crop));
   return ratio > 1 ? { width: long, height: short } : { width: short, height: long };
 }
