@@ -49,6 +49,7 @@ async function scanAndRedact(page: Page) {
   await openEditor(page);
   await redactBox(page, [0.33, 0.17], [0.6, 0.21]);
   await closeEditor(page);
+  await expect(page.getByText('4471920365')).toBeHidden();
   return id;
 }
 
@@ -66,6 +67,7 @@ profiles('two profiles share one purchase and converge through one folder', asyn
   await other.goto('/settings');
   await carry();
   await button(other, 'Restore Pro from a sync folder').click();
+  await expect(other.getByText('Pro for life')).toBeVisible();
   await turnOnSync(other);
   await other.goto(`/document/${id}`);
   await expect(other.getByText('Account number')).toBeVisible();
@@ -112,7 +114,7 @@ profiles('a restored backup renders identically, and its markup is still editabl
 
   await openEditor(other);
   await button(other, 'More').last().click();
-  await button(other, 'Remove all markup').click();
+  await button(other, /^Remove all markup/).click();
   await closeEditor(other);
   await expect(other.getByText('4471920365')).toBeVisible();
 });

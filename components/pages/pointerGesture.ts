@@ -60,10 +60,9 @@ export function pointerGesture(listener: PointerListener) {
     }
   }
 
-  return Gesture.Pan()
-    .withTestId('pointer')
-    .runOnJS(true)
-    .minDistance(0)
+  // Callbacks chained straight onto Gesture.Pan() are compiled into worklets, which would copy the state above.
+  const pan = Gesture.Pan().withTestId('pointer').runOnJS(true).minDistance(0);
+  return pan
     .onBegin((event) => isCrowded || listener.press((last = pointerOf(event))))
     .onUpdate((event) => {
       if (isCrowded) updateAmongOthers(pressureOf(event));
