@@ -3,7 +3,8 @@ import { Problem } from '@/lib/model/problem';
 import { purgeDocuments, updateDocument } from '../library/documents';
 import { readPages } from '../library/pages';
 import { confirm } from '../notices/questions';
-import { pictureUri } from '../pictures/pictures';
+import { pictureQuery } from '../pictures/pictures';
+import { queryClient } from '../storage/liveQueries';
 import { allArrived, cancelDraftArrivals } from './arrivals';
 import { readDraft } from './draft';
 
@@ -23,7 +24,7 @@ export async function saveScan(documentId: string, { onStep, signal }: SaveOptio
   const [first] = await readPages(documentId);
   if (!first) throw new Problem('capture.documentGone');
   // The viewer opens on this picture. One that cannot be made is no reason not to save: the viewer offers Retry.
-  await pictureUri(first, 'screen', signal).catch(() => {});
+  await queryClient.prefetchQuery(pictureQuery(first, 'screen'));
   if (signal?.aborted) throw new Problem('common.cancelled');
   onStep?.('library');
   await updateDocument(documentId, { isDraft: false });
