@@ -15,7 +15,7 @@ interface Props<T> {
   label: string;
   choices: readonly Choice<T>[];
   value: T | null;
-  onChange(value: T): unknown;
+  onChange(value: NoInfer<T>): unknown;
 }
 
 /** A few exclusive options, side by side. */

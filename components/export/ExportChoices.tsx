@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Document } from '@/lib/model/document';
+import { hasAmounts } from '@/lib/model/paperwork/analyse';
 import { Button } from '../Button';
 import { ProBadge } from '../pro/ProBadge';
 import { Row } from '../Row';
@@ -12,9 +13,11 @@ import { usePasswordEntry } from './usePasswordEntry';
 interface Props {
   document: Document;
   onExport(format: Format, password?: string): void;
+  /** A CSV has a preview of its own. */
+  onCsv(): void;
 }
 
-export function ExportChoices({ document, onExport }: Props) {
+export function ExportChoices({ document, onExport, onCsv }: Props) {
   const { t } = useTranslation();
   const [picked, setPicked] = useState(FORMATS[0]);
   const isAllowed = (format: Format) => format.canBeProtected || !document.passwordProtected;
@@ -23,7 +26,7 @@ export function ExportChoices({ document, onExport }: Props) {
   return (
     <>
       <Section>
-        {FORMATS.filter((format) => format.suits?.(document) ?? true).map((format) => (
+        {FORMATS.map((format) => (
           <Row
             key={format.id}
             role="radio"
@@ -37,6 +40,17 @@ export function ExportChoices({ document, onExport }: Props) {
             onPress={() => setPicked(format)}
           />
         ))}
+        {hasAmounts(document.category) && (
+          <Row
+            icon="file-delimited-outline"
+            accent="amber"
+            label="CSV"
+            detail={t(document.passwordProtected ? 'export.password.unavailable' : 'filing.csv.title')}
+            trailing={<ProBadge />}
+            disabled={document.passwordProtected}
+            onPress={onCsv}
+          />
+        )}
       </Section>
       {chosen.canBeProtected && (
         <ProtectionSwitch

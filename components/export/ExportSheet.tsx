@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { hasRedactionsQuery } from '@/lib/features/export/prepareExport';
 import { documentQuery } from '@/lib/features/library/documents';
@@ -15,11 +16,15 @@ export function ExportSheet({ documentId, onClose }: { documentId: string; onClo
   const { data: document } = useQuery(documentQuery(documentId));
   const { data: hasRedactions } = useQuery(hasRedactionsQuery(documentId));
   const { run, start, cancel } = useExportRun(documentId);
+  function previewCsv() {
+    onClose();
+    router.push(`/receipts?document=${documentId}`);
+  }
   if (!document) return null;
   const steps = run?.format.steps.filter((step) => step !== 'checking' || hasRedactions) ?? [];
   return (
     <Sheet title={t('export.title')} onClose={onClose}>
-      {!run && <ExportChoices document={document} onExport={start} />}
+      {!run && <ExportChoices document={document} onExport={start} onCsv={previewCsv} />}
       {run && !run.result && (
         <>
           <Steps

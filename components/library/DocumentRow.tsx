@@ -58,6 +58,7 @@ export function DocumentRow({ summary, snippet, selected, ...touchable }: Props)
             {facts.join(' · ')}
           </Text>
           <CategoryChip category={category} />
+          {summary.needsReview && <Icon name="alert-outline" size={16} color={accents.amber} />}
           {passwordProtected && <Icon name="lock-outline" size={16} color={palette.quiet} />}
         </View>
         {snippet && (

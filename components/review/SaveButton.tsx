@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useArrivals } from '@/lib/features/capture/arrivals';
 import { SAVE_STEPS, saveScan } from '@/lib/features/capture/finishScan';
+import { readPages } from '@/lib/features/library/pages';
 import { Button } from '../Button';
 import { Dialog } from '../Dialog';
 import { Steps } from '../Steps';
@@ -24,7 +25,9 @@ export function SaveButton({ documentId, pageCount }: { documentId: string; page
         signal: cancel.signal,
         onStep: (step) => cancel.signal.aborted || setSaving({ step: SAVE_STEPS.indexOf(step), stop }),
       });
+      const [{ source }] = await readPages(documentId);
       router.replace(`/document/${documentId}`);
+      if (source.kind === 'photo' && source.mode === 'card') router.push(`/document/${documentId}/card`);
     } finally {
       setSaving(null);
     }

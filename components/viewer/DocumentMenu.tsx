@@ -1,7 +1,10 @@
 import { router, type Href } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { renameDocument } from '@/lib/features/library/documents';
 import { ask } from '@/lib/features/notices/questions';
+import { runWorkflow } from '@/lib/features/workflows/runWorkflow';
+import { workflowsQuery, type Workflow } from '@/lib/features/workflows/workflows';
 import type { Document } from '@/lib/model/document';
 import type { Page } from '@/lib/model/page';
 import { deleteWithUndo } from '../library/deleteWithUndo';
@@ -9,6 +12,7 @@ import { ProBadge } from '../pro/ProBadge';
 import { Row } from '../Row';
 import { Section } from '../Section';
 import { Sheet } from '../Sheet';
+import { WorkflowRows } from '../workflows/WorkflowRows';
 
 export type ViewerSheet = 'menu' | 'category' | 'export' | 'password';
 
@@ -22,6 +26,13 @@ interface Props {
 export function DocumentMenu({ document, page, onSheet, onDeleted }: Props) {
   const { t } = useTranslation();
   const { id, title, category } = document;
+
+  const { data: workflows = [] } = useLiveQuery(workflowsQuery);
+
+  function run(workflow: Workflow) {
+    onSheet(null);
+    return runWorkflow(workflow, id);
+  }
 
   async function rename() {
     const name = await ask({
@@ -47,6 +58,7 @@ export function DocumentMenu({ document, page, onSheet, onDeleted }: Props) {
 
   return (
     <Sheet title={title} onClose={() => onSheet(null)}>
+      <WorkflowRows title={t('common.nav.workflows')} workflows={workflows} onPress={run} />
       <Section>
         <Row icon="rename-box" label={t('viewer.rename')} onPress={rename} />
         <Row
@@ -56,6 +68,23 @@ export function DocumentMenu({ document, page, onSheet, onDeleted }: Props) {
           value={t(`common.category.${category}`)}
           onPress={() => onSheet('category')}
         />
+        <Row
+          icon="card-text-outline"
+          accent="amber"
+          label={t('filing.details')}
+          detail={document.needsReview ? t('filing.segments.review') : undefined}
+          trailing={<ProBadge />}
+          onPress={goTo(`/document/${id}/details`)}
+        />
+        {category === 'businessCard' && (
+          <Row
+            icon="account-plus-outline"
+            accent="pink"
+            label={t('cards.add')}
+            trailing={<ProBadge />}
+            onPress={goTo(`/document/${id}/card`)}
+          />
+        )}
         {page.source.kind === 'photo' && (
           <Row
             icon="crop-rotate"

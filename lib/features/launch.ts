@@ -7,6 +7,7 @@ import { session } from '@/lib/platform/session';
 import { startPro } from './pro/purchases';
 import { judgeStorage } from './backup/reminder';
 import { clearTemporaryFiles } from './export/deliver';
+import { startFiling } from './filing/filing';
 import { attempt, notify } from './notices/notices';
 import { startReading } from './reading/queue';
 import { startSync } from './sync/sync';
@@ -28,6 +29,7 @@ async function open() {
   startPro();
   startReading();
   startIndexing();
+  startFiling();
   startSync();
   startSystemSearch();
   keepInstalled(() => notify({ kind: 'info', message: i18n.t('desktop.updateWaits') })).catch(console.warn);

@@ -12,6 +12,8 @@ const SUMMARY = {
   id: documents.id,
   title: documents.title,
   category: documents.category,
+  vendor: documents.vendor,
+  docDate: documents.docDate,
   createdAt: documents.createdAt,
   needsReview: documents.needsReview,
   passwordProtected: documents.passwordProtected,

@@ -4,7 +4,7 @@ import type { Rect } from '@/lib/model/geometry';
 import { sizeOf, type Page } from '@/lib/model/page';
 import { files } from '@/lib/platform/files';
 import { callEngine } from '../engine/callEngine';
-import { derivedFile } from '../storage/storedFiles';
+import { storedOnce } from './layers';
 
 /** Budgets in pixels, so that a long receipt costs no more than a letter. */
 const PIXELS = { thumbnail: 60_000, screen: 3_000_000 };
@@ -25,9 +25,9 @@ function render({ source }: Page, part: { width: number; region?: Rect<'page'> }
 
 /** The address of a page's picture, without its markup. It is made on first need and kept. */
 export async function pictureUri(page: Page, size: PictureSize, signal?: AbortSignal) {
-  const name = derivedFile(page, `${size}.jpg`);
-  if (!(await files.has(name)))
-    await files.write(name, await render(page, { width: pictureWidth(page, size) }, signal));
+  const name = await storedOnce(page, {}, `${size}.jpg`, () =>
+    render(page, { width: pictureWidth(page, size) }, signal),
+  );
   return files.uri(name);
 }
 

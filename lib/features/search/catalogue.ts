@@ -1,6 +1,6 @@
 import { sql, type SQL } from 'drizzle-orm';
 import { onWrite, type Database } from '../storage/database';
-import { fold } from './terms';
+import { fold } from '@/lib/model/fold';
 
 /** A document in the library, with its pages in order. */
 export interface Listing {

@@ -1,13 +1,6 @@
-const MAX_QUERY_LENGTH = 200;
-const SPELLED_OUT: Record<string, string> = { ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', ł: 'l', đ: 'd', '’': "'", ς: 'σ' };
+import { fold } from '@/lib/model/fold';
 
-/** Text without case or accents. */
-export const fold = (text: string) =>
-  text
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/[\u0300-\u036f]/g, '')
-    .replace(/[ßæœøłđ’ς]/g, (letter) => SPELLED_OUT[letter]);
+const MAX_QUERY_LENGTH = 200;
 
 /** Folded letters and digits, with one space for whatever stood between them. The index holds text in this form. */
 export const tokenised = (text: string) =>

@@ -1,0 +1,1 @@
+export { SmartLibrary as default } from '@/components/filing/SmartLibrary';

@@ -1,0 +1,1 @@
+export { Workflows as default } from '@/components/workflows/Workflows';

@@ -1,0 +1,53 @@
+import { Document, Packer, Paragraph, Table as WordTable, TableCell, TableRow, WidthType } from 'docx';
+import writeExcelFile from 'write-excel-file/universal';
+import { withNumbers } from '@/lib/model/paperwork/cellValues';
+import type { Table } from '@/lib/model/paperwork/tables';
+
+interface NamedTable {
+  /** Its page's number and its own on that page. */
+  name: string;
+  rows: Table;
+}
+
+const WIDEST_COLUMN = 60;
+/** Across an A4 page, in twentieths of a point. */
+const TEXT_WIDTH = { portrait: 9000, landscape: 13900 };
+const MOST_PORTRAIT_COLUMNS = 6;
+
+const widthsOf = (rows: Table) =>
+  rows[0].map((_, column) => Math.min(WIDEST_COLUMN, 2 + Math.max(4, ...rows.map((row) => row[column].length))));
+
+export const xlsx = (tables: NamedTable[]) =>
+  writeExcelFile(
+    tables.map(({ name, rows }) => ({
+      sheet: name,
+      columns: widthsOf(rows).map((width) => ({ width })),
+      data: withNumbers(rows).map((row) =>
+        row.map((cell) =>
+          typeof cell === 'string'
+            ? { type: String, value: cell }
+            : { type: Number, value: cell.number, format: cell.format },
+        ),
+      ),
+    })),
+  ).toBlob();
+
+function wordSection({ rows }: NamedTable) {
+  const orientation = rows[0].length > MOST_PORTRAIT_COLUMNS ? 'landscape' : 'portrait';
+  const widths = widthsOf(rows);
+  const unit = TEXT_WIDTH[orientation] / widths.reduce((sum, width) => sum + width, 0);
+  const values = withNumbers(rows);
+  const cellOf = (text: string, row: number, column: number) =>
+    new TableCell({
+      children: [new Paragraph({ text, alignment: typeof values[row][column] === 'string' ? 'left' : 'right' })],
+    });
+  const table = new WordTable({
+    width: { size: TEXT_WIDTH[orientation], type: WidthType.DXA },
+    columnWidths: widths.map((width) => Math.round(width * unit)),
+    rows: rows.map((cells, row) => new TableRow({ children: cells.map((text, column) => cellOf(text, row, column)) })),
+  });
+  return { properties: { page: { size: { orientation } } }, children: [table, new Paragraph('')] } as const;
+}
+
+export const docx = (tables: NamedTable[]) =>
+  Packer.toBlob(new Document({ creator: '', lastModifiedBy: '', sections: tables.map(wordSection) }));
