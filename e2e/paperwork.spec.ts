@@ -4,6 +4,7 @@ import { pdfOf, photoOf } from '../test/fixtures';
 import { receiptLines, TABLE } from '../test/fixtures/paperwork';
 import { pdfText } from '../test/poppler';
 import { button, download, openFromMenu } from './support/actions';
+import { startExport, takeExport } from './support/export';
 import { exchangeFiles, pickFoldersAs } from './support/folders';
 import { dropFiles, redactWord } from './support/library';
 import { becomePro } from './support/pro';
@@ -60,22 +61,17 @@ test('a redacted vendor leaves the title', async ({ page }) => {
 });
 
 test('a table exports to Excel with numbers and to Word, and a page without one says so', async ({ page }) => {
-  async function start(format: string) {
-    await button(page, 'Share').last().click();
-    await page.getByRole('radio', { name: format }).click();
-    await button(page, 'Export').click();
-  }
   const partOf = async (part: string) =>
-    (await JSZip.loadAsync((await download(page, button(page, 'Download'))).bytes)).file(part)!.async('string');
+    (await JSZip.loadAsync((await takeExport(page)).bytes)).file(part)!.async('string');
   await becomePro(page);
   await dropFiles(page, [await pdfOf([[TABLE]])]);
-  await start('Excel');
+  await startExport(page, 'Excel');
   expect(await partOf('xl/worksheets/sheet1.xml')).toMatch(/<c r="C2"[^>]*><v>1234.5<\/v>/);
-  await start('Word');
+  await startExport(page, 'Word');
   expect((await partOf('word/document.xml')).match(/<w:tr>/g)).toHaveLength(4);
   await page.goto('/');
   await dropFiles(page, [await pdfOf()]);
-  await start('Excel');
+  await startExport(page, 'Excel');
   await expect(page.getByRole('alert')).toContainText('No table was found');
 });
 

@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { isDrawingTool } from '@/lib/features/editor/editorState';
@@ -56,16 +57,19 @@ export function Canvas({ surface, onSurface, initialPageId, onPageChange, hasDoc
   const covered = Math.max(0, keyboard - (hasDock ? TOOL_ROW_HEIGHT + bottom : 0));
   return (
     <>
-      <PageScroller
-        pages={pages}
-        renderPage={renderPage}
-        listener={listener}
-        fingersToPan={draws ? 2 : 1}
-        initialPageId={initialPageId}
-        bottomRoom={Math.max(covered, hasDock ? 0 : bottom)}
-        onPageChange={onPageChange}
-        surfaceRef={onSurface}
-      />
+      {/* After a tap a browser sends mouse events too, which would take the focus from the note that it opened. */}
+      <View style={{ flex: 1 }} onTouchEnd={(event) => editor.state.getState().typing && event.preventDefault()}>
+        <PageScroller
+          pages={pages}
+          renderPage={renderPage}
+          listener={listener}
+          fingersToPan={draws ? 2 : 1}
+          initialPageId={initialPageId}
+          bottomRoom={Math.max(covered, hasDock ? 0 : bottom)}
+          onPageChange={onPageChange}
+          surfaceRef={onSurface}
+        />
+      </View>
       {surface && <NoteInput surface={surface} />}
       {surface && <KeepInView surface={surface} covered={covered} />}
       <Messages />
