@@ -30,14 +30,19 @@ export function fitBaseline(letters: Chain, pageSlope: number): Baseline {
   const ys = letters.map((letter, i) => letter.bottom - pageSlope * xs[i]);
   const first = xs[0];
   const span = Math.max(1, xs[xs.length - 1] - first);
-  const steps = Math.ceil(span / (2 * size));
+  const steps = Math.ceil(span / (3 * size));
   let weights = xs.map(() => 1);
 
   function fitAt(x: number, reach: number) {
-    let [total, sumX, sumY, sumXX, sumXY] = [0, 0, 0, 0, 0];
+    let total = 0;
+    let sumX = 0;
+    let sumY = 0;
+    let sumXX = 0;
+    let sumXY = 0;
     for (let i = 0; i < xs.length; i++) {
       const dx = (xs[i] - x) / reach;
-      const weight = weights[i] / (1 + dx * dx) ** 4;
+      const falloff = (1 + dx * dx) * (1 + dx * dx);
+      const weight = weights[i] / (falloff * falloff);
       total += weight;
       sumX += weight * dx;
       sumY += weight * ys[i];

@@ -48,18 +48,64 @@ function ribsOf({ left, right, baseline, height }: Line) {
   return { width, ribs };
 }
 
-function bilinear({ width, height, values }: Plane, x: number, y: number) {
-  const u = clamp(x - 0.5, 0, width - 1.001);
-  const v = clamp(y - 0.5, 0, height - 1.001);
-  const across = u - (u | 0);
-  const at = (v | 0) * width + (u | 0);
-  const top = values[at] + (values[at + 1] - values[at]) * across;
-  const bottom = values[at + width] + (values[at + width + 1] - values[at + width]) * across;
-  return top + (bottom - top) * (v - (v | 0));
+/** Where each of a strip's columns starts and how far each row moves on, four numbers a column, in 1/4096 pixels. */
+function columnsOf(ribs: Rib[], width: number, zoom: number, offset: number) {
+  const columns = new Int32Array(4 * width);
+  for (let column = 0; column < width; column++) {
+    const along = ((column + 0.5) / width) * (ribs.length - 1);
+    const before = ribs[along | 0];
+    const after = ribs[(along | 0) + 1];
+    const share = along % 1;
+    const topX = before[0].x + (after[0].x - before[0].x) * share;
+    const topY = before[0].y + (after[0].y - before[0].y) * share;
+    const stepX = (before[1].x + (after[1].x - before[1].x) * share - topX) / STRIP.height;
+    const stepY = (before[1].y + (after[1].y - before[1].y) * share - topY) / STRIP.height;
+    columns[4 * column] = 4096 * ((topX + stepX / 2) * zoom + offset);
+    columns[4 * column + 1] = 4096 * ((topY + stepY / 2) * zoom + offset);
+    columns[4 * column + 2] = 4096 * stepX * zoom;
+    columns[4 * column + 3] = 4096 * stepY * zoom;
+  }
+  return columns;
 }
 
-/** Makes the strip's paper white, and with it the pixels marked as another line's. */
-function clean(grey: Uint8Array, foreign: Uint8Array) {
+function sampleGrey({ width, height, values }: Plane, columns: Int32Array, flip: number) {
+  const grey = new Uint8Array((columns.length / 4) * STRIP.height);
+  const lastX = (width - 1) * 256 - 1;
+  const lastY = (height - 1) * 256 - 1;
+  for (let row = 0, i = 0; row < STRIP.height; row++) {
+    for (let c = 0; c < columns.length; c += 4) {
+      const x = Math.max(0, Math.min(lastX, (columns[c] + row * columns[c + 2]) >> 4));
+      const y = Math.max(0, Math.min(lastY, (columns[c + 1] + row * columns[c + 3]) >> 4));
+      const at = (y >> 8) * width + (x >> 8);
+      const top = (values[at] << 8) + (values[at + 1] - values[at]) * (x & 255);
+      const bottom = (values[at + width] << 8) + (values[at + width + 1] - values[at + width]) * (x & 255);
+      grey[i++] = (((top << 8) + (bottom - top) * (y & 255)) >> 16) ^ flip;
+    }
+  }
+  return grey;
+}
+
+/** Whitens what belongs to another line or a rule, or lies off the page. */
+function eraseForeign(
+  grey: Uint8Array,
+  columns: Int32Array,
+  { width, height }: Plane,
+  owners: Uint16Array,
+  own: number,
+) {
+  for (let row = 0, i = 0; row < STRIP.height; row++) {
+    for (let c = 0; c < columns.length; c += 4, i++) {
+      if (grey[i] === 255) continue;
+      const x = (columns[c] + row * columns[c + 2]) >> 12;
+      const y = (columns[c + 1] + row * columns[c + 3]) >> 12;
+      const owner = x >= 0 && y >= 0 && x < width && y < height ? owners[y * width + x] : RULE;
+      if (owner !== 0 && owner !== own) grey[i] = 255;
+    }
+  }
+}
+
+/** Makes the strip's paper white and its ink black, by its own levels. */
+function stretch(grey: Uint8Array) {
   const counts = new Uint32Array(256);
   for (let i = 0; i < grey.length; i++) counts[grey[i]]++;
   let paper = 0;
@@ -70,7 +116,7 @@ function clean(grey: Uint8Array, foreign: Uint8Array) {
     counts,
     (_, level) => 255 * clamp((level - ink) / Math.max(20, paper - ink), 0, 1),
   );
-  for (let i = 0; i < grey.length; i++) grey[i] = foreign[i] ? 255 : levels[grey[i]];
+  for (let i = 0; i < grey.length; i++) grey[i] = levels[grey[i]];
 }
 
 /** Cuts the page into straightened lines, each scaled by its own letters. `most` keeps only the longest. */
@@ -83,30 +129,12 @@ export function cutStrips(page: Plane, most = Infinity): Strip[] {
 
   function cut(line: Line, owner: number): Strip {
     const { width, ribs } = ribsOf(line);
-    const grey = new Uint8Array(width * STRIP.height);
-    const foreign = new Uint8Array(grey.length);
     // Large print is taken from the softened page, which will not alias.
     const isLarge = line.height * step > 1.7 * STRIP.letters;
     const [source, zoom, offset] = isLarge ? [layout, 1, 0] : [page, step, shift];
-    const flip = line.lightOnDark ? 255 : 0;
-    for (let column = 0; column < width; column++) {
-      const along = ((column + 0.5) / width) * (ribs.length - 1);
-      const [[topA, footA], [topB, footB]] = [ribs[along | 0], ribs[(along | 0) + 1]];
-      const share = along - (along | 0);
-      const topX = topA.x + (topB.x - topA.x) * share;
-      const topY = topA.y + (topB.y - topA.y) * share;
-      const stepX = (footA.x + (footB.x - footA.x) * share - topX) / STRIP.height;
-      const stepY = (footA.y + (footB.y - footA.y) * share - topY) / STRIP.height;
-      for (let row = 0, at = column; row < STRIP.height; row++, at += width) {
-        const x = topX + stepX * (row + 0.5);
-        const y = topY + stepY * (row + 0.5);
-        grey[at] = bilinear(source, x * zoom + offset, y * zoom + offset) ^ flip;
-        const isOnPage = x >= 0 && y >= 0 && x < layout.width && y < layout.height;
-        const other = isOnPage ? owners[(y | 0) * layout.width + (x | 0)] : RULE;
-        if (other !== 0 && other !== owner && !line.lightOnDark) foreign[at] = 1;
-      }
-    }
-    clean(grey, foreign);
+    const grey = sampleGrey(source, columnsOf(ribs, width, zoom, offset - 0.5), line.lightOnDark ? 255 : 0);
+    stretch(grey);
+    if (!line.lightOnDark) eraseForeign(grey, columnsOf(ribs, width, 1, 0), layout, owners, owner);
     const toFraction = ({ x, y }: Point<'pixel'>) => ({
       x: (x * step + shift) / page.width,
       y: (y * step + shift) / page.height,

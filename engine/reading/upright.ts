@@ -7,7 +7,7 @@ import { findInk } from './ink';
 
 /** Turning an upright page is the worst outcome, so the evidence for a turn must outweigh that against by this much. */
 const SIDEWAYS = { ratio: 1.6, margin: 25 };
-const UPSIDE_DOWN = { ratio: 1.8, margin: 15 };
+const UPSIDE_DOWN = { ratio: 2.2, margin: 25 };
 
 const turnedClockwise = (blob: Blob): Blob => ({
   ...blob,

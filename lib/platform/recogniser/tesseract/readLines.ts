@@ -5,10 +5,24 @@ const TRIAL_LINES = 4;
 /** Under this, a line may be in another language than its page. */
 const DOUBTFUL = 0.8;
 
+/** Confidence under which a phrase is dropped. A long number never is: Find and redact must be able to reach it. */
+const JUNK = { phrase: 0.2, shortPhrase: 0.6 };
+
 type ReadStrip = (strip: Strip, language: Language) => Promise<Phrase>;
 
 const surest = (readings: Phrase[]) =>
   readings.reduce((best, next) => (confidenceOf(next) > confidenceOf(best) ? next : best));
+
+/** Tesseract makes letters of anything: specks, a logo, the grain of a photograph. It is seldom sure of them. */
+function withoutJunk(phrase: Phrase) {
+  const isShort = phrase.every(({ text }) => text.length <= 2);
+  if (
+    confidenceOf(phrase) < (isShort ? JUNK.shortPhrase : JUNK.phrase) &&
+    !phrase.some(({ text }) => /\d{4}/.test(text))
+  )
+    return [];
+  return phrase.filter(({ text }) => !/^[|_~]+$/.test(text));
+}
 
 /**
  * Each language is a network of its own, so reading everything in all of them would multiply the time. The longest
@@ -31,5 +45,5 @@ export async function readLines(strips: Strip[], languages: Language[], read: Re
       return surest([first, ...(await Promise.all(others.map(({ language }) => read(strip, language))))]);
     }),
   );
-  return [...trial.map((_, i) => surest(trials.map(({ lines }) => lines[i]))), ...rest];
+  return [...trial.map((_, i) => surest(trials.map(({ lines }) => lines[i]))), ...rest].map(withoutJunk);
 }
