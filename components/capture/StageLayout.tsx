@@ -27,7 +27,11 @@ export function StageLayout({ stage, stageColor, belowStage, children }: Props) 
   return (
     <View style={[styles.fill, wide && { flexDirection: 'row' }]}>
       <View style={styles.fill}>
-        <View onLayout={onLayout} style={[styles.stage, { backgroundColor: stageColor ?? palette.desk }]}>
+        <View
+          testID="stage"
+          onLayout={onLayout}
+          style={[styles.stage, { backgroundColor: stageColor ?? palette.desk }]}
+        >
           {size && stage(size)}
         </View>
         {belowStage && <View style={wide && { paddingBottom: bottom }}>{belowStage}</View>}

@@ -4,12 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { useArrivals } from '@/lib/features/capture/arrivals';
 import { SAVE_STEPS, saveScan } from '@/lib/features/capture/finishScan';
 import { readPages } from '@/lib/features/library/pages';
+import { isPhotoPage, type Page } from '@/lib/model/page';
 import { Button } from '../Button';
 import { Dialog } from '../Dialog';
 import { Steps } from '../Steps';
 
-/** Saves the draft behind named steps, then puts the viewer in this screen's place. */
-export function SaveButton({ documentId, pageCount }: { documentId: string; pageCount: number }) {
+const isCard = (page: Page) => isPhotoPage(page) && page.source.mode === 'card';
+
+/** Saves the draft behind named steps, then puts the viewer in this screen's place, with a business card's fields on top. */
+export function SaveButton({ documentId, pages }: { documentId: string; pages: Page[] }) {
   const { t } = useTranslation();
   const waiting = useArrivals((arrivals) => arrivals.waiting);
   const [saving, setSaving] = useState<{ step: number; stop(): void } | null>(null);
@@ -27,6 +30,7 @@ export function SaveButton({ documentId, pageCount }: { documentId: string; page
       });
       const [{ source }] = await readPages(documentId);
       router.replace(`/document/${documentId}`);
+      if (pages.every(isCard)) router.push(`/document/${documentId}/card`);
       if (source.kind === 'photo' && source.mode === 'card') router.push(`/document/${documentId}/card`);
     } finally {
       setSaving(null);
@@ -41,7 +45,7 @@ export function SaveButton({ documentId, pageCount }: { documentId: string; page
           <Steps
             steps={SAVE_STEPS.map((step) => t(`capture.saving.${step}`))}
             current={saving.step}
-            fraction={saving.step === 0 ? pageCount / (pageCount + waiting) : 0}
+            fraction={saving.step === 0 ? pages.length / (pages.length + waiting) : 0}
           />
           <Button look="plain" label={t('common.cancel')} onPress={saving.stop} />
         </Dialog>
