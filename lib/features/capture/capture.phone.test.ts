@@ -6,6 +6,7 @@ import { readPages } from '../library/pages';
 import { useNotice } from '../notices/notices';
 import { useQuestion } from '../notices/questions';
 import { defaultFilterSetting } from '../settings/settings';
+import { queryClient } from '../storage/liveQueries';
 import { openLibrary } from '../storage/openLibrary';
 import { brushPage, filterPages } from './adjustPage';
 import { allArrived } from './arrivals';
@@ -30,6 +31,8 @@ beforeAll(async () => {
   await openLibrary();
   await startEngine();
 });
+
+afterAll(() => queryClient.clear());
 
 test('a full disk, a bad file and a Pro mode each add nothing', async () => {
   const good = await photo('good.jpg');
