@@ -40,6 +40,19 @@ function quantileAmong(cells: number[], valueOf: (cell: number) => number, share
   return quantileOf(histogram, share);
 }
 
+/** The last cells hang over the page's edge, while a reader stretches the picture over exactly the page. */
+function alignedWithPage(cells: Raster, { page, side }: Survey): Raster {
+  const { width, height } = cells;
+  const aligned = createRaster(width, height);
+  const [from, to] = [pixelsOf(cells), pixelsOf(aligned)];
+  const cellAt = (index: number, count: number, pixels: number) => Math.floor(((index + 0.5) * pixels) / count / side);
+  for (let y = 0; y < height; y++) {
+    const row = cellAt(y, height, page.height) * width;
+    for (let x = 0; x < width; x++) to[y * width + x] = from[row + cellAt(x, width, page.width)];
+  }
+  return aligned;
+}
+
 /** The one colour of all the ink, or else a small picture of its colours to be shown through the stencil. */
 export function inkColour(survey: Survey, ink: Ink): Rgb | Raster {
   const near = dilated(ink.cells, 1).values;
@@ -66,5 +79,5 @@ export function inkColour(survey: Survey, ink: Ink): Rgb | Raster {
     const own = clamp(oddness[cell] / tolerance - 1, 0, 1);
     for (let c = 0; own > 0 && c < 3; c++) picture.data[cell * 4 + c] += own * (colours[c][cell] - usual[c]);
   }
-  return picture;
+  return alignedWithPage(picture, survey);
 }

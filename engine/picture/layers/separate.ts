@@ -1,12 +1,13 @@
 import type { Bytes } from '@/lib/model/bytes';
 import { inflate, type Rect, type Size } from '@/lib/model/geometry';
-import { fillRect, type Raster, type Rgb } from '@/engine/raster';
+import { fillRect, type Plane, type Raster, type Rgb } from '@/engine/raster';
 import { histogramOf } from '../grid/cells';
+import { eroded } from '../grid/morphology';
 import { findInk } from './findInk';
 import { findPictures } from './findPictures';
 import { inkColour } from './inkColour';
 import { encodeStencil } from './stencil';
-import { survey } from './survey';
+import { survey, type Survey } from './survey';
 import { trimmed, underlayOf, type Placed } from './underlay';
 
 /** With fewer, small print is legible only by its shades of grey, and the whole page is a small JPEG anyway. */
@@ -16,6 +17,9 @@ const MOST_UNHALVED_PIXELS = 2_200_000;
 const MOST_DETAILED_PIXELS = 3_000_000;
 const MOST_DETAILED_PICTURES = 24;
 const LEAST_INK_CONTRAST = 64;
+const LEAST_MARK_CONTRAST = 32;
+const FIRM_CONTRAST = 160;
+const MOST_FAINT_SHARE = 0.24;
 
 export interface Separation {
   /** Tints, faint marks and the desk. */
@@ -34,12 +38,26 @@ function withinBudget(pictures: Rect<'pixel'>[]) {
     .slice(0, MOST_DETAILED_PICTURES);
 }
 
+/** Pencil fades in and out within one letter, and a stencil would keep only the darker parts. */
+function isFaintlyWritten({ darkest, groundLevel }: Survey, pictures: Plane) {
+  const core = eroded(darkest, 1).values;
+  let [marked, faint] = [0, 0];
+  for (let i = 0; i < core.length; i++) {
+    const ground = groundLevel.values[i];
+    if (pictures.values[i] || ground - darkest.values[i] < LEAST_MARK_CONTRAST) continue;
+    marked++;
+    if (255 * (ground - core[i]) < FIRM_CONTRAST * ground) faint++;
+  }
+  return faint > MOST_FAINT_SHARE * marked;
+}
+
 /** Takes a page apart into sharp ink and what lies under it. Null if it looks better as one picture. */
 export function separate(page: Raster): Separation | null {
   if (areaOf(page) < FEWEST_PIXELS) return null;
   const seen = survey(page);
   const pictures = findPictures(seen);
   if (histogramOf(pictures.mask.values)[1] > MOST_PICTURE_SHARE * areaOf(pictures.mask)) return null;
+  if (isFaintlyWritten(seen, pictures.mask)) return null;
   const ink = findInk(seen, { solid: pictures.solid, except: pictures.mask, leastContrast: LEAST_INK_CONTRAST });
 
   const halved = areaOf(page) > MOST_UNHALVED_PIXELS;
