@@ -11,7 +11,7 @@ import { Steps } from '../Steps';
 
 const isCard = (page: Page) => isPhotoPage(page) && page.source.mode === 'card';
 
-/** Saves the draft behind named steps, then puts the viewer in this screen's place, with a business card's fields on top. */
+/** Saves the draft behind named steps, then puts the viewer, or a business card's fields, in this screen's place. */
 export function SaveButton({ documentId, pages }: { documentId: string; pages: Page[] }) {
   const { t } = useTranslation();
   const waiting = useArrivals((arrivals) => arrivals.waiting);
@@ -29,8 +29,7 @@ export function SaveButton({ documentId, pages }: { documentId: string; pages: P
         onStep: (step) => cancel.signal.aborted || setSaving({ step: SAVE_STEPS.indexOf(step), stop }),
       });
       const [{ source }] = await readPages(documentId);
-      router.replace(`/document/${documentId}`);
-      if (pages.every(isCard)) router.push(`/document/${documentId}/card`);
+      router.replace(pages.every(isCard) ? `/document/${documentId}/card` : `/document/${documentId}`);
       if (source.kind === 'photo' && source.mode === 'card') router.push(`/document/${documentId}/card`);
     } finally {
       setSaving(null);

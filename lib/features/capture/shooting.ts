@@ -36,8 +36,11 @@ export function startShooting(destination: Destination, pages: Page[]) {
       let outline = NO_OUTLINE;
       // The page must come to rest anew: the camera may have been off for hours.
       shutter = newShutter(shutter.taken);
+      let coming = camera.nextFrame();
       while (!signal.aborted) {
-        const frame = await camera.nextFrame();
+        const frame = await coming;
+        // Copying a large camera's frame takes as long as searching one, so the two overlap.
+        coming = camera.nextFrame();
         if (!frame) {
           await new Promise((resolve) => setTimeout(resolve, NO_FRAME_PAUSE_MS));
           continue;

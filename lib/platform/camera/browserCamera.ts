@@ -29,8 +29,6 @@ function draw(video: HTMLVideoElement, { width, height }: Size, canvas = new Off
 
 export async function liveCameraOf(video: HTMLVideoElement, track: MediaStreamTrack): Promise<LiveCamera> {
   const frames = new OffscreenCanvas(1, 1);
-  const presented = () => new Promise((resolve) => video.requestVideoFrameCallback(resolve));
-  let fresh = presented();
   return {
     hasFlash: 'torch' in track.getCapabilities(),
     choices: (await listCameras()).map(({ deviceId: id, label }) => ({
@@ -39,8 +37,7 @@ export async function liveCameraOf(video: HTMLVideoElement, track: MediaStreamTr
       inUse: id === track.getSettings().deviceId,
     })),
     async nextFrame() {
-      await fresh;
-      fresh = presented();
+      await new Promise((resolve) => video.requestVideoFrameCallback(resolve));
       const scale = FRAME_LONG_SIDE / Math.max(video.videoWidth, video.videoHeight);
       const [width, height] = [video.videoWidth, video.videoHeight].map((side) => Math.round(side * scale));
       if (!Number.isFinite(scale)) return null;
