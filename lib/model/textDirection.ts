@@ -2,7 +2,7 @@ import { turnedSize } from './frame';
 import { addTurns, centreOf, type Rect, type Size, type Turn } from './geometry';
 import { inReadingOrder } from './readingOrder';
 import type { Phrase } from './recognition';
-import type { Word } from './word';
+import { linesOf, type Word } from './word';
 
 /** Where a box lies once its page has been turned clockwise. */
 export function turnedBox(box: Rect<'fraction'>, quarters: Turn): Rect<'fraction'> {
@@ -32,13 +32,17 @@ export function turnOf(phrase: Phrase, { width, height }: Size): Turn | null {
 }
 
 /** Several runs of words as one, with their lines numbered through. */
-export function joinedWords(runs: Word<'fraction'>[][]) {
-  let next = 0;
-  return runs.flatMap((words) => {
-    const first = next;
-    next += (words.at(-1)?.line ?? -1) + 1;
-    return words.map((word) => ({ ...word, line: first + word.line }));
-  });
+function joinedWords(runs: Word<'fraction'>[][]) {
+  return runs.flatMap((run) => linesOf(run)).flatMap((words, line) => words.map((word) => ({ ...word, line })));
+}
+
+/** A PDF's own text keeps its order. What was recognised on its page goes before the first of its lines that lies lower. */
+export function mergedWords(own: Word<'fraction'>[], recognised: Word<'fraction'>[]) {
+  const top = Math.min(...recognised.map(({ box }) => box.y));
+  const lines = linesOf(own);
+  const lower = lines.findIndex(([{ box }]) => box.y > top);
+  const after = lower < 0 ? [] : lines.splice(lower);
+  return joinedWords([lines.flat(), recognised, after.flat()]);
 }
 
 /** A page's words in reading order: the upright ones, then any that run another way, such as a note in the margin. */

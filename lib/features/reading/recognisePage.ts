@@ -1,7 +1,7 @@
 import { turnedSize } from '@/lib/model/frame';
 import type { Turn } from '@/lib/model/geometry';
 import { isPhotoPage, sizeOf, type Page } from '@/lib/model/page';
-import { arrange, joinedWords, turnedWords } from '@/lib/model/textDirection';
+import { arrange, mergedWords, turnedWords } from '@/lib/model/textDirection';
 import type { Word } from '@/lib/model/word';
 import { recogniser } from '@/lib/platform/recogniser';
 import { callEngine } from '../engine/callEngine';
@@ -16,7 +16,7 @@ export interface Recognition {
 }
 
 /** Export makes any layers that are missing, and shows what goes wrong. */
-export const prepareLayers = (page: Page, signal?: AbortSignal) =>
+const prepareLayers = (page: Page, signal?: AbortSignal) =>
   isPhotoPage(page) ? storedLayers(page, [], { background: true, signal }).catch(() => {}) : undefined;
 
 /** On a PDF's page, only what its own text does not cover is recognised. */
@@ -44,5 +44,5 @@ export async function recognisePage(page: Page, signal: AbortSignal): Promise<Re
 
   const { phrases, quarters } = await readUpright(read, sizeOf(page));
   const words = arrange(phrases, turnedSize(sizeOf(page), quarters));
-  return { words: joinedWords([turnedWords(own, quarters), words]), quarters };
+  return { words: mergedWords(turnedWords(own, quarters), words), quarters };
 }

@@ -1,5 +1,5 @@
 // expo-mlkit-ocr's native module, with patches/ applied. Tesseract reads the picture in the system's place.
-// A test can spy on `expo.modules.ExpoMlkitOcr.recognizeText`, or set `wordBoxes` to false to get Vision at its worst.
+// A test can spy on `expo.modules.ExpoMlkitOcr.answer`, or set `wordBoxes` to false to get Vision at its worst.
 
 type Box = { x: number; y: number; width: number; height: number };
 
@@ -48,7 +48,9 @@ const asVision = (blocks: any[][], wordBoxes: boolean) => [
 
 const textRecognition = {
   wordBoxes: true,
-  async recognizeText(uri: string, languages: string[]) {
+  // jest-expo copies a native module, so a spy on this one would go unseen.
+  recognizeText: (uri: string, languages: string[]): Promise<object> => textRecognition.answer(uri, languages),
+  async answer(uri: string, languages: string[]) {
     if (!Array.isArray(languages)) throw new Error('Received 1 arguments, but 2 was expected');
     const { File } = require('expo-file-system');
     const found = await readPicture(await new File(uri).bytes());
