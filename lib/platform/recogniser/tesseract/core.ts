@@ -87,21 +87,5 @@ function wordsOf(core: Core, place: WordIterator) {
     words.at(-1)?.characters.push(place.getBoundingBox(SYMBOL));
   } while (place.Next(SYMBOL));
   core.destroy(place);
-  return words.filter(({ text }) => text).flatMap(partedAtLostSpace);
-}
-
-/** In pixels of a strip. Letters of one word, as in "McDonald", stand closer. */
-const LEAST_SPACE = 5;
-
-/** The networks sometimes swallow the space before a capital, though the gap is there to see. */
-function partedAtLostSpace(word: StripWord): StripWord[] {
-  const { text, edges, characters } = word;
-  const at = text.search(/\p{Ll}\p{Lu}/u) + 1;
-  if (at === 0 || characters.length !== text.length) return [word];
-  const [end, start] = [characters[at - 1].x1, characters[at].x0];
-  if (start - end < LEAST_SPACE || end <= edges.x0 || start >= edges.x1) return [word];
-  return [
-    { ...word, text: text.slice(0, at), edges: { ...edges, x1: end }, characters: characters.slice(0, at) },
-    { ...word, text: text.slice(at), edges: { ...edges, x0: start }, characters: characters.slice(at) },
-  ];
+  return words.filter(({ text }) => text);
 }
