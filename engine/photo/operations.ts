@@ -9,6 +9,8 @@ import { findPage } from './outline/findPage';
 import { fittedTo } from './planes';
 import { sharpnessOf } from './sharpness';
 
+export { findCurve } from './findCurve';
+
 interface Inspection {
   file: string;
   mode: CaptureMode;

@@ -1,4 +1,5 @@
-import { cornersOf, type Point, type Quad, type Size, type Turn } from './geometry';
+import { bent, flattened, type Curve } from './curve';
+import { addTurns, cornersOf, type Point, type Quad, type Size, type Turn } from './geometry';
 import { invert, project, squareToQuad } from './homography';
 
 /**
@@ -11,6 +12,8 @@ export interface Frame {
   turn: Turn;
   /** The page's physical size in points, after the turn. */
   size: Size;
+  /** Only in Book mode. */
+  curve?: Curve;
 }
 
 export const WHOLE_PHOTO = cornersOf<'photo'>({ x: 0, y: 0, width: 1, height: 1 });
@@ -22,18 +25,35 @@ export const isWholePhoto = (crop: Quad<'photo'>) => crop.every(({ x, y }) => x 
 
 export type PageMap = (point: Point<'page'>) => Point<'page'>;
 
-const uprightCrop = ({ crop, turn }: Frame) => crop.map((_, i) => crop[(i + 4 - turn) % 4]) as Quad<'photo'>;
+const turnedPoint = (point: Point<'fraction'>, quarters: Turn): Point<'fraction'> =>
+  quarters === 0 ? point : turnedPoint({ x: 1 - point.y, y: point.x }, addTurns(quarters, -1));
+
+/** A curve is laid out at a turn of its own, so the maps pass through the page at that turn. */
+function stagesOf({ crop, turn, curve }: Frame) {
+  const via = curve?.turn ?? turn;
+  return {
+    quarters: addTurns(via, -turn),
+    toPhoto: squareToQuad(crop.map((_, i) => crop[(i + 4 - via) % 4]) as Quad<'photo'>),
+  };
+}
 
 export function pageToPhoto(frame: Frame): (point: Point<'page'>) => Point<'photo'> {
-  const transform = squareToQuad(uprightCrop(frame));
-  return ({ x, y }) => project(transform, { x: x / frame.size.width, y: y / frame.size.height });
+  const { size, curve } = frame;
+  const { quarters, toPhoto } = stagesOf(frame);
+  return ({ x, y }) => {
+    const flat = turnedPoint({ x: x / size.width, y: y / size.height }, quarters);
+    return project(toPhoto, curve ? bent(curve, flat) : flat);
+  };
 }
 
 export function photoToPage(frame: Frame): (point: Point<'photo'>) => Point<'page'> {
-  const transform = invert(squareToQuad(uprightCrop(frame)));
+  const { size, curve } = frame;
+  const { quarters, toPhoto } = stagesOf(frame);
+  const fromPhoto = invert(toPhoto);
   return (point) => {
-    const { x, y } = project<'fraction'>(transform, point);
-    return { x: x * frame.size.width, y: y * frame.size.height };
+    const cropped = project<'fraction'>(fromPhoto, point);
+    const { x, y } = turnedPoint(curve ? flattened(curve, cropped) : cropped, addTurns(0, -quarters));
+    return { x: x * size.width, y: y * size.height };
   };
 }
 

@@ -16,9 +16,15 @@ export const turned = (source: PhotoSource, quarters: number): PhotoSource => ({
   turnIsSettled: true,
 });
 
+/** In Book mode, the upright page with its lines of text straightened. */
+export async function withCurve(source: PhotoSource): Promise<PhotoSource> {
+  const curve = source.mode === 'book' && (await callEngine('findCurve', { source }, { affinity: source.file }));
+  return curve ? { ...source, frame: { ...source.frame, curve } } : source;
+}
+
 /** The page cut anew, with its size worked out again. Its turn stays. */
 export async function recrop(source: PhotoSource, crop: Quad<'photo'>): Promise<PhotoSource> {
   const { file, mode } = source;
   const { frame } = await callEngine('inspectPhoto', { file, mode, crop }, { affinity: file });
-  return { ...source, frame: turnedFrame(frame, source.frame.turn) };
+  return withCurve({ ...source, frame: turnedFrame(frame, source.frame.turn) });
 }

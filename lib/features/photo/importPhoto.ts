@@ -6,7 +6,7 @@ import { files } from '@/lib/platform/files';
 import { callEngine } from '../engine/callEngine';
 import { findUpright } from '../reading/findUpright';
 import { storeSource } from '../storage/storedFiles';
-import { turnedFrame } from './framing';
+import { turnedFrame, withCurve } from './framing';
 
 export interface ImportOptions {
   mode: CaptureMode;
@@ -33,7 +33,7 @@ export async function importPhoto(bytes: Bytes, { mode, asIs = false }: ImportOp
       filter: 'colour',
       cleanup: [],
     };
-    return asIs ? source : { ...source, frame: turnedFrame(source.frame, await findUpright(source)) };
+    return asIs ? source : await withCurve({ ...source, frame: turnedFrame(source.frame, await findUpright(source)) });
   } catch (error) {
     await files.remove(file);
     throw error;

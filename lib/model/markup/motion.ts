@@ -37,13 +37,25 @@ function within(polygon: Point<'photo'>[], { crop }: Frame) {
   }, polygon);
 }
 
+const RIM_STEPS = 64;
+
+/** Points all round a rectangle: a book's curve bends its sides, so its corners alone do not hold it. */
+const rimOf = (rect: Rect<'page'>) =>
+  cornersOf(rect).flatMap((from, side, corners) => {
+    const to = corners[(side + 1) % 4];
+    return Array.from({ length: RIM_STEPS }, (_, i) => ({
+      x: from.x + ((to.x - from.x) * i) / RIM_STEPS,
+      y: from.y + ((to.y - from.y) * i) / RIM_STEPS,
+    }));
+  });
+
 /** Null where nothing moves. */
 export function reframing(from: Frame | null, to: Frame | null): Motion | null {
   const map = betweenFrames(from, to);
   if (!map || !from || !to) return null;
   function cover(rect: Rect<'page'>) {
     const corners = cornersOf(rect).map(map!);
-    if (isClockwise(corners)) return boundsOf(corners);
+    if (isClockwise(corners)) return boundsOf(from!.curve || to!.curve ? rimOf(rect).map(map!) : corners);
     // It reaches past the new crop's horizon, where corners change sides. Only what is on the page can be covered.
     const onPage = within(cornersOf(rect).map(pageToPhoto(from!)), to!).map(photoToPage(to!));
     return onPage.length > 0 ? boundsOf(onPage) : { x: -1, y: -1, width: 0, height: 0 };
