@@ -58,7 +58,6 @@ for (const [hand, device] of Object.entries({ finger: PHONE, mouse: DESKTOP })) 
       await chooseTool(page, 'Highlight');
       await dragOnPage(page, ...meter);
       await expect(outlines(page, 'tint')).toHaveCount(1);
-      await typeNote(page, [0.15, 0.36], 'Paid\nin 三月 🙂');
       await chooseTool(page, 'Fill');
       await radio(page, 'Tick').click();
       await tapOnPage(page, [0.5, 0.4]);
@@ -76,6 +75,7 @@ for (const [hand, device] of Object.entries({ finger: PHONE, mouse: DESKTOP })) 
       await button(page, 'Undo').click();
       await expect(outlines(page, 'blackout')).toHaveCount(0);
       await button(page, 'Redo').click();
+      await typeNote(page, [0.15, 0.36], 'Paid\nin 三月 🙂');
       await button(page, 'More').last().click();
       await button(page, /^Remove all markup/).click();
       await expect(editedPage(page).locator('path')).toHaveCount(0);
