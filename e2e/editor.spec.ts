@@ -171,10 +171,10 @@ test.describe('on a desktop', () => {
 
   test('acceptance 7: adding a second signature opens the Paywall', async ({ page }) => {
     await page.goto('/signatures');
-    await button(page, 'Add signature').click();
+    await button(page, /^Add/).click();
     await drawSignature(page);
     await expect(button(page, 'Delete Signature 1')).toBeVisible();
-    await button(page, 'Add signature').click();
+    await button(page, /^Add/).click();
     await expect(paywall(page)).toBeVisible();
   });
 

@@ -2,8 +2,7 @@
 import { execSync } from 'node:child_process';
 import { realpathSync } from 'node:fs';
 
-const { INIT_CWD, npm_command: command, npm_config_global: isGlobal } = process.env;
-const inOwnFolder = realpathSync(INIT_CWD ?? '.') === realpathSync('.');
+const inOwnFolder = realpathSync(process.env.INIT_CWD ?? '.') === realpathSync('.');
 // A global install passes its flag on to the install that npm runs in its clone, which then leaves the clone empty.
 const run = (script) =>
   execSync(script, {
@@ -11,5 +10,5 @@ const run = (script) =>
     env: { ...process.env, npm_config_global: 'false', INIT_CWD: process.cwd() },
   });
 
-if (!inOwnFolder || command === 'pack') run('node scripts/install.mjs && npm run -s build');
-else if (isGlobal !== 'true') run('patch-package');
+if (!inOwnFolder || process.env.npm_command === 'pack') run('node scripts/install.mjs && npm run -s build');
+else if (process.env.npm_config_global !== 'true') run('patch-package');

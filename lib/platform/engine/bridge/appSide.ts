@@ -24,9 +24,10 @@ export const bridge: Bridge = {
   async hello() {
     if (pageLoads++ > 0) {
       // The page before this one took its workers with it.
+      // Its last pull must stay asleep, or it would take the chunks meant for this page.
+      wake = () => {};
       [...workers.values()].forEach((events) => events.onLost());
       outbox = [];
-      wake = () => {};
     }
     receive = fromChunks(deliver);
     const script = toChunks({ type: 'script', bytes: await readBundled('worker') });
