@@ -17,6 +17,13 @@ import { restorePicked } from './restore';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 
+// Expo's fake leaves the spaces in a new file's URI unescaped, which neither system does.
+jest.spyOn(Directory.prototype, 'createFile').mockImplementation(function (this: Directory, name) {
+  const file = new File(this, name);
+  file.create();
+  return file;
+});
+
 const PHOTO = Uint8Array.from({ length: 600_000 }, (_, i) => i % 253);
 const contentOf = async (id: string) =>
   (await readDocumentContent(id)).map(({ page: { source }, markups, words, hiddenWords }) => ({
