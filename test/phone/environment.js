@@ -1,3 +1,4 @@
+const { readFileSync } = require('node:fs');
 const { chromium } = require('@playwright/test');
 const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-native-env');
 
@@ -16,6 +17,7 @@ module.exports = class PhoneEnvironment extends ReactNativeEnvironment {
     await super.setup();
     this.global.fixtures = fixtures;
     this.global.openSqlite = (path) => this.openSqlite(path);
+    this.global.placeDatabase = (path, file) => this.placeDatabase(path, file);
     this.global.openWebView = (bridge) => this.openWebView(bridge);
   }
 
@@ -24,6 +26,15 @@ module.exports = class PhoneEnvironment extends ReactNativeEnvironment {
     this.sqlite ??= await (await import('@sqlite.org/sqlite-wasm')).default();
     if (!this.databases.has(path)) this.databases.set(path, new this.sqlite.oo1.DB(':memory:'));
     return this.databases.get(path);
+  }
+
+  /** Puts a copy of a database file where the app will look for its own. */
+  async placeDatabase(path, file) {
+    const { pointer } = await this.openSqlite(path);
+    const { capi, wasm } = this.sqlite;
+    const bytes = new Uint8Array(readFileSync(file));
+    const flags = capi.SQLITE_DESERIALIZE_FREEONCLOSE | capi.SQLITE_DESERIALIZE_RESIZEABLE;
+    capi.sqlite3_deserialize(pointer, 'main', wasm.allocFromTypedArray(bytes), bytes.length, bytes.length, flags);
   }
 
   async openWebView(bridge) {
