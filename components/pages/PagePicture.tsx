@@ -26,7 +26,7 @@ export const PrivateImage = ({ uri, style = StyleSheet.absoluteFill }: { uri: st
     cachePolicy="memory"
     allowDownscaling={false}
     draggable={false}
-    alt=""
+    accessibilityLabel=""
   />
 );
 

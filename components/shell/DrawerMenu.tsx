@@ -37,7 +37,7 @@ export function DrawerMenu({ state, navigation }: DrawerContentComponentProps) {
       contentContainerStyle={[styles.menu, { paddingTop: top + space.lg, paddingBottom: bottom }]}
     >
       <View style={[styles.brand, { borderColor: palette.border }]}>
-        <Image source={logo} style={styles.logo} alt="" />
+        <Image source={logo} style={styles.logo} accessibilityLabel="" />
         <View style={{ flex: 1 }}>
           <Text variant="heading">{t('common.appName')}</Text>
           <Text variant="caption" tone="quiet">
