@@ -30,9 +30,7 @@ async function planPage(content: PageContent, asPicture: boolean, signal?: Abort
   if (!asPicture || source.kind !== 'pdf') return { source, markups, words: recognised ? words : [], layers: null };
   const input = { source, blackouts, clearedFields: refilledFields(markups) };
   const make = () => callEngine('encodePdfPage', input, { affinity: source.file, signal });
-  const refilled = markups.flatMap((markup) => (markup.kind === 'formFill' && markup.field ? [markup.rect] : []));
-  const layers = await storedOnce(page, [...blackouts, ...refilled], `${refilled.length}.layers`, make);
-  return { source, markups, words, layers };
+  return { source, markups, words, layers: await storedOnce(page, input, 'layers', make) };
 }
 
 async function write(contents: PageContent[], asPictures: boolean, options: ExportOptions) {
