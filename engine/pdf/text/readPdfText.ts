@@ -4,9 +4,15 @@ import type { Word } from '@/lib/model/word';
 import type { EngineContext } from '@/engine/runtime/context';
 import { widgetsOf } from '../fields';
 import { openPage } from '../openPdf';
+import { pdfPageRaster } from '../render';
+import { fitterTo } from './fitToScan';
 import { legibleGlyphs, needsRecognition } from './legibility';
 import { readMarks } from './pageMarks';
 import { linesOfGlyphs, type PdfWord } from './words';
+
+const FITTING_DPI = 144;
+
+const liesOverScan = (line: PdfWord[]) => line.every(({ invisible }) => invisible);
 
 /** Drops a word that is drawn again on top of itself, for a shadow or for bold type. */
 function withoutDoubles(lines: PdfWord[][]) {
@@ -50,8 +56,13 @@ export async function readPdfText({ source }: { source: PdfSource }, context: En
   marks.glyphs = marks.glyphs.filter(({ annotation }) => !isTick(annotation));
   const legible = legibleGlyphs(marks.glyphs);
   const { width, height } = source.size;
-  const words = withAnnotationsInPlace(withoutDoubles(linesOfGlyphs(legible))).flatMap((words, line) =>
-    words.map(({ annotation = '', ...word }): Word<'fraction'> => ({
+  let lines = withAnnotationsInPlace(withoutDoubles(linesOfGlyphs(legible)));
+  if (marks.images.length > 0 && lines.some(liesOverScan)) {
+    const fit = fitterTo(await pdfPageRaster(source, context, { dpi: FITTING_DPI }), source.size);
+    lines = lines.map((line) => (liesOverScan(line) ? fit(line) : line));
+  }
+  const words = lines.flatMap((words, line) =>
+    words.map(({ annotation = '', invisible, ...word }): Word<'fraction'> => ({
       ...word,
       line,
       box: scaleRect(word.box, 1 / width, 1 / height),

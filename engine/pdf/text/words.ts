@@ -79,7 +79,7 @@ function runsFromRight<T extends { text: string }>(items: T[]) {
 }
 
 function wordOf(placed: Placed[]): PdfWord {
-  const { direction, annotation } = placed[0].glyph;
+  const { direction, annotation, invisible } = placed[0].glyph;
   const fromRight = placed.some(({ text }) => isRightToLeft(text));
   const ordered = fromRight ? runsFromRight(placed).flat() : placed;
   const from = Math.min(...placed.map((glyph) => glyph.from));
@@ -103,10 +103,11 @@ function wordOf(placed: Placed[]): PdfWord {
     characterEnds: characterEnds.map((end) => Math.round(end * 1000) / 1000),
     ...(turn !== 0 && { turn }),
     annotation,
+    invisible,
   };
 }
 
-export type PdfWord = Word & { annotation?: string };
+export type PdfWord = Word & Pick<Glyph, 'annotation' | 'invisible'>;
 
 /** A line reads in the direction of most of its words, and each run of the other script against it. */
 function inReadingOrder(words: PdfWord[]) {
