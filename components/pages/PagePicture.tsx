@@ -1,15 +1,10 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { Image } from 'expo-image';
-import { useTranslation } from 'react-i18next';
 import { PixelRatio, StyleSheet, View, type ImageStyle } from 'react-native';
 import { useSettled } from '@/hooks/useSettled';
 import { detailQuery, pictureQuery, pictureWidth } from '@/lib/features/pictures/pictures';
-import { messageOf } from '@/lib/i18n/messageOf';
 import { sizeOf } from '@/lib/model/page';
-import { Banner } from '../Banner';
-import { Button } from '../Button';
-import { space } from '../theme';
-import { usePalette } from '../usePalette';
+import { PictureFailure } from './PictureFailure';
 import type { PageView } from './columnLayout';
 import { placeOnPage } from './placeOnPage';
 
@@ -38,21 +33,11 @@ function Detail({ view: { page, scale, window } }: { view: PageView }) {
 
 /** A page without its markup, sharp at any zoom. Draw it only once the markup is known: it shows what redactions hide. */
 export function PagePicture({ view }: { view: PageView }) {
-  const { t } = useTranslation();
-  const palette = usePalette();
   const { page, scale } = view;
   const { data: uri, error, refetch } = useQuery(pictureQuery(page, 'screen'));
   const stretch = (sizeOf(page).width * scale * PixelRatio.get()) / pictureWidth(page, 'screen');
 
-  if (error) {
-    return (
-      <View style={{ padding: space.lg, backgroundColor: palette.page }}>
-        <Banner kind="error" message={messageOf(error)}>
-          <Button look="plain" label={t('common.retry')} onPress={refetch} />
-        </Banner>
-      </View>
-    );
-  }
+  if (error) return <PictureFailure error={error} onRetry={refetch} />;
   return (
     !!uri && (
       <View testID="page-picture" style={[StyleSheet.absoluteFill, { pointerEvents: 'none' }]}>

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, View } from 'react-native';
+import { View } from 'react-native';
 import type { ProductId } from '@/lib/features/pro/entitlement';
 import type { Offer } from '@/lib/features/pro/entitlementService';
 import { FREE_LIMITS } from '@/lib/features/pro/limits';
@@ -21,8 +21,7 @@ import { usePlan } from './usePlan';
 
 function addReminder(trialEndsAt: number) {
   const file = trialCalendarFile(trialEndsAt);
-  // Browsers' share sheets refuse calendar files.
-  return share.openSheet && Platform.OS !== 'web' ? share.openSheet(file) : share.save([file]);
+  return share.openSheet ? share.openSheet(file) : share.save([file]);
 }
 
 function Checkout({ offer, onTrial }: { offer: Offer; onTrial(): void }) {

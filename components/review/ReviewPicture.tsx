@@ -5,18 +5,15 @@ import { StyleSheet, View } from 'react-native';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
 import { pageContentQuery } from '@/lib/features/library/pageContent';
 import { pictureQuery } from '@/lib/features/pictures/pictures';
-import { messageOf } from '@/lib/i18n/messageOf';
 import { fitWithin, placedAt } from '@/lib/model/capture/fit';
 import type { Size } from '@/lib/model/geometry';
 import { sizeOf, type Page } from '@/lib/model/page';
 import type { PageContent } from '@/lib/model/pageContent';
-import { Banner } from '../Banner';
-import { Button } from '../Button';
 import { StageNote } from '../capture/StageNote';
 import { MarkupLayer } from '../markup/MarkupLayer';
 import { PrivateImage } from '../pages/PagePicture';
 import { fixed, space } from '../theme';
-import { usePalette } from '../usePalette';
+import { PictureFailure } from '../pages/PictureFailure';
 
 export const PAGE_MARGIN = space.lg;
 
@@ -30,21 +27,12 @@ interface Props {
 /** The cleaned page with its markup. After a change the last picture stays, with its own markup, until the next is made. */
 export function ReviewPicture({ page, stage, children }: Props) {
   const { t } = useTranslation();
-  const palette = usePalette();
   const { data: uri, error, refetch } = useQuery(pictureQuery(page, 'screen'));
   const { data: content } = useLiveQuery(pageContentQuery(page));
   const [shown, setShown] = useState<{ uri: string; content: PageContent } | null>(null);
   if (uri && content && (uri !== shown?.uri || content !== shown.content)) setShown({ uri, content });
 
-  if (error) {
-    return (
-      <View style={{ padding: space.lg, backgroundColor: palette.page }}>
-        <Banner kind="error" message={messageOf(error)}>
-          <Button look="plain" label={t('common.retry')} onPress={refetch} />
-        </Banner>
-      </View>
-    );
-  }
+  if (error) return <PictureFailure error={error} onRetry={refetch} />;
   const size = sizeOf(shown?.content.page ?? page);
   const place = fitWithin(stage, size, PAGE_MARGIN);
   return (

@@ -278,6 +278,6 @@ test('three devices converge and lose nothing, though files come late, out of or
         expect(await device.sync()).toBe(0);
       }
     }),
-    { numRuns: Number(process.env.RUNS ?? 40), endOnFailure: true },
+    { numRuns: 40, endOnFailure: true },
   );
 });
