@@ -13,6 +13,8 @@ const widthOf = async (locator: Locator) => (await locator.boundingBox())!.width
 
 test.beforeEach(async ({ page }) => {
   await page.goto('/');
+  // The clipboard outlives a test, and two of them expect the same text.
+  await page.evaluate(() => navigator.clipboard.writeText(''));
   await scanPhotos(page, [await photoOf(), await photoOf(SECOND_PAGE)]);
   await expect(page.getByText('Text recognised')).toBeVisible();
 });
@@ -61,6 +63,8 @@ test.describe('with fingers', () => {
     const { x, y } = (await page.getByTestId('selection-handle').last().boundingBox())!;
     const to = await spotOn(page, 'Account number', 0.95);
     await dragWithFingers(page, [along({ x: x + 9, y: y + 9 }, { x: to.x + 12, y: to.y + 14 })]);
+    // A tap in the instant after a fast swipe gives no click in Chromium.
+    await page.waitForTimeout(1000);
     await button(page, 'Copy').tap();
     await expect.poll(() => clipboard(page)).toBe('yearly statement\nAccount number 4471920365');
   });
