@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useReducer, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { exportPdfAsking } from '@/lib/features/export/exportPdf';
@@ -10,36 +10,36 @@ import type { ExportedFile } from '@/lib/platform/share/types';
 import { IconButton } from '../IconButton';
 import { usePalette } from '../usePalette';
 
-/** A drag must have its file from the first instant, so the PDF is made as the pointer arrives. */
+/** A drag must have its file from the first instant, so the PDF is made as the pointer arrives, and anew after any change. */
 export function DragOutHandle({ document: { id, passwordProtected } }: { document: Document }) {
   const { t } = useTranslation();
   const palette = usePalette();
   const handle = useRef<View>(null);
-  const making = useRef<AbortController | null>(null);
+  const [isWanted, setWanted] = useState(false);
+  const [changes, countChange] = useReducer((count) => count + 1, 0);
   const [file, setFile] = useState<ExportedFile | null>(null);
 
   useEffect(() => (file ? dragOut?.(handle.current!, file) : undefined), [file]);
+  useEffect(
+    () =>
+      onDocumentChange(() => {
+        setFile(null);
+        countChange();
+        // A change must not bring the password prompt back by itself.
+        if (passwordProtected) setWanted(false);
+      }),
+    [passwordProtected],
+  );
   useEffect(() => {
-    function discard() {
-      making.current?.abort();
-      making.current = null;
-      setFile(null);
-    }
-    const stop = onDocumentChange(discard);
-    return () => {
-      stop();
-      discard();
-    };
-  }, []);
-
-  async function make() {
-    if (making.current) return;
-    const { signal } = (making.current = new AbortController());
-    const made = await attempt(() => exportPdfAsking(id, { signal }));
-    if (signal.aborted) return;
-    if (made) setFile(made);
-    else making.current = null;
-  }
+    if (!isWanted || file) return;
+    const making = new AbortController();
+    void attempt(() => exportPdfAsking(id, { signal: making.signal })).then((made) => {
+      if (making.signal.aborted) return;
+      if (made) setFile(made);
+      else setWanted(false);
+    });
+    return () => making.abort();
+  }, [id, isWanted, file, changes]);
 
   if (!dragOut) return null;
   return (
@@ -48,10 +48,11 @@ export function DragOutHandle({ document: { id, passwordProtected } }: { documen
         icon="file-move-outline"
         color={file ? palette.link : undefined}
         label={t('desktop.dragOut')}
-        onHoverIn={() => passwordProtected || make()}
+        onHoverIn={() => passwordProtected || setWanted(true)}
+        onHoverOut={() => passwordProtected || setWanted(false)}
         onPress={() => {
           notify({ kind: 'info', message: t('desktop.dragHint') });
-          return make();
+          setWanted(true);
         }}
       />
     </View>
