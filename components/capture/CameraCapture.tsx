@@ -9,7 +9,7 @@ import { autoShutterSetting } from '@/lib/features/capture/cameraSettings';
 import { readDraft } from '@/lib/features/capture/draft';
 import { requireMode, scanPickedPhotos } from '@/lib/features/capture/scanPhotos';
 import { startShooting } from '@/lib/features/capture/shooting';
-import type { Destination } from '@/lib/features/capture/storePage';
+import type { Destination } from '@/lib/model/photoRequest';
 import { attempt } from '@/lib/features/notices/notices';
 import { isPro } from '@/lib/features/pro/limits';
 import type { Size } from '@/lib/model/geometry';

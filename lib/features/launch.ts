@@ -6,6 +6,7 @@ import { photoPicker } from '@/lib/platform/photoPicker';
 import { session } from '@/lib/platform/session';
 import { startPro } from './pro/purchases';
 import { judgeStorage } from './backup/reminder';
+import { resumeArrivals } from './capture/arrivals';
 import { clearTemporaryFiles } from './export/deliver';
 import { startFiling } from './filing/filing';
 import { attempt, notify } from './notices/notices';
@@ -27,6 +28,7 @@ async function open() {
   await openLibrary();
   void judgeStorage();
   startPro();
+  await resumeArrivals();
   startReading();
   startIndexing();
   startFiling();

@@ -1,17 +1,19 @@
 import pLimit from 'p-limit';
 import { create } from 'zustand';
-import type { CaptureMode, Page } from '@/lib/model/page';
+import type { Page } from '@/lib/model/page';
+import type { PhotoRequest } from '@/lib/model/photoRequest';
 import { Problem } from '@/lib/model/problem';
 import { files } from '@/lib/platform/files';
 import type { PhotoFile } from '@/lib/platform/photoPicker/types';
-import { importPhoto } from '../photo/importPhoto';
-import { defaultFilterSetting } from '../settings/settings';
-import { storePage, type Destination } from './storePage';
+import { reportRefusals } from '../notices/refusals';
+import { framePhoto } from '../photo/framePhoto';
+import { storePage } from './storePage';
+import { dropPhoto, holdPhoto, readWaitingPhotos } from './waitingPhotos';
 
 /** Room for a page's pictures and words, and for the database to record them. */
 const SPARE_BYTES = 30_000_000;
 
-const atOnce = pLimit(2);
+const [storing, framing] = [pLimit(1), pLimit(2)];
 let lastInLine: Promise<unknown> = Promise.resolve();
 let discarding = new AbortController();
 
@@ -24,31 +26,52 @@ export async function requireSpace() {
   if ((await files.freeBytes()) < SPARE_BYTES) throw new Problem('common.notEnoughSpace');
 }
 
-async function storePhoto(file: PhotoFile, mode: CaptureMode, signal?: AbortSignal) {
-  try {
-    if (signal?.aborted) throw new Problem('common.cancelled');
-    await requireSpace();
-    return { ...(await importPhoto(await file.read(), { mode })), filter: defaultFilterSetting.get() };
-  } finally {
-    file.release?.();
-  }
+/** For one photo: a check that fails once the draft that it was meant for has been discarded. */
+function checkerFor({ documentId }: PhotoRequest) {
+  const { signal } = discarding;
+  return () => {
+    if (!documentId && signal.aborted) throw new Problem('common.cancelled');
+  };
 }
 
-/** Makes a photo a page. Photos are worked on side by side, and become pages in the order that they were handed in. */
-export function addPhoto(file: PhotoFile, mode: CaptureMode, destination: Destination): Promise<Page> {
+/** Photos are worked on side by side, and become pages in the order that they were handed in. */
+function becomePage(held: Promise<string>, request: PhotoRequest): Promise<Page> {
+  const requireWanted = checkerFor(request);
   countArrivals(1);
-  const stored = atOnce(storePhoto, file, mode, destination.documentId ? undefined : discarding.signal);
-  const arrival = Promise.allSettled([lastInLine, stored])
+  const framed = held.then((file) => framing(() => (requireWanted(), framePhoto(file, request))));
+  const arrival = Promise.allSettled([lastInLine, framed])
     .then(async () => {
-      const source = await stored;
-      return storePage(source, destination).catch(async (error) => {
-        await files.remove(source.file);
+      const file = await held;
+      try {
+        return await storePage(await framed, request);
+      } catch (error) {
+        await dropPhoto(file);
         throw error;
-      });
+      }
     })
     .finally(() => countArrivals(-1));
   lastInLine = arrival.catch(() => {});
   return arrival;
+}
+
+/** Stores a photo at once, and resolves to the page that it becomes. */
+export function addPhoto(photo: PhotoFile, options: Omit<PhotoRequest, 'name'>) {
+  const request = { ...options, name: photo.name };
+  const requireWanted = checkerFor(request);
+  const held = storing(async () => {
+    requireWanted();
+    await requireSpace();
+    return holdPhoto(await photo.read(), request);
+  });
+  return becomePage(held.finally(photo.release), request);
+}
+
+/** Takes up the photos that were still waiting when the app last stopped. */
+export async function resumeArrivals() {
+  const waiting = await readWaitingPhotos();
+  const arrivals = waiting.map(({ file, request }) => becomePage(Promise.resolve(file), request));
+  const requests = waiting.map(({ request }) => request);
+  void Promise.allSettled(arrivals).then((outcomes) => reportRefusals(requests, outcomes));
 }
 
 /** Resolves once every photo handed in so far has become a page or been refused. */

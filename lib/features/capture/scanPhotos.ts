@@ -1,11 +1,11 @@
 import sample from '@/assets/sample.jpg';
 import type { CaptureMode } from '@/lib/model/page';
+import type { Destination } from '@/lib/model/photoRequest';
 import { photoPicker } from '@/lib/platform/photoPicker';
 import type { PhotoFile } from '@/lib/platform/photoPicker/types';
 import { reportRefusals } from '../notices/refusals';
 import { requirePro } from '../pro/limits';
 import { addPhoto } from './arrivals';
-import type { Destination } from './storePage';
 
 export interface ScanOptions extends Destination {
   mode?: CaptureMode;
@@ -22,7 +22,7 @@ export function requireMode(mode: CaptureMode) {
  */
 export async function scanPhotos(photos: PhotoFile[], { mode = 'document', ...destination }: ScanOptions = {}) {
   requireMode(mode);
-  const arrivals = photos.map((photo) => addPhoto(photo, mode, destination));
+  const arrivals = photos.map((photo) => addPhoto(photo, { mode, ...destination }));
   const reported = Promise.allSettled(arrivals).then((outcomes) => reportRefusals(photos, outcomes));
   for (const arrival of arrivals) {
     const page = await arrival.catch(() => null);

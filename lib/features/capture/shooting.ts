@@ -3,11 +3,11 @@ import type { Imprint, SeenPage } from '@/lib/model/capture/imprint';
 import { NO_OUTLINE, steadyOutline } from '@/lib/model/capture/outline';
 import type { Quad, Size } from '@/lib/model/geometry';
 import type { CaptureMode, Page } from '@/lib/model/page';
+import type { Destination } from '@/lib/model/photoRequest';
 import type { LiveCamera } from '@/lib/platform/camera/types';
 import { callEngine } from '../engine/callEngine';
 import { addPhoto, requireSpace } from './arrivals';
 import { requireMode } from './scanPhotos';
-import type { Destination } from './storePage';
 
 /** What one frame adds to the preview. */
 export interface Sight {
@@ -69,7 +69,7 @@ export function startShooting(destination: Destination, pages: Page[]) {
       try {
         requireMode(mode);
         await requireSpace();
-        const arrival = addPhoto(await camera.takePhoto(), mode, destination);
+        const arrival = addPhoto(await camera.takePhoto(), { mode, ...destination });
         return { arrival: arrival.then((added) => (page && imprints.set(added.id, page.imprint), added)) };
       } finally {
         exposing = false;

@@ -1,5 +1,6 @@
 import { eq } from 'drizzle-orm';
 import { isPhotoPage, type Page, type PhotoSource } from '@/lib/model/page';
+import type { Destination } from '@/lib/model/photoRequest';
 import { Problem } from '@/lib/model/problem';
 import { insertDocument, patchDocument, selectDocument } from '../library/documents';
 import { appendPages, selectPage } from '../library/pages';
@@ -7,13 +8,7 @@ import { write, type Database } from '../storage/database';
 import { releaseFiles } from '../storage/storedFiles';
 import { pages } from '../storage/tables';
 import { selectDraftId } from './draft';
-
-/** Where a new page goes. With neither field, it goes to the end of the draft. */
-export interface Destination {
-  documentId?: string;
-  /** A page of that document, whose place and filter the new one takes. */
-  replacing?: string;
-}
+import { endWaiting } from './waitingPhotos';
 
 async function openDocument(db: Database, documentId?: string) {
   if (!documentId) return (await selectDraftId(db)) ?? (await insertDocument(db, { isDraft: true })).id;
@@ -26,6 +21,7 @@ async function openDocument(db: Database, documentId?: string) {
 export async function storePage(source: PhotoSource, { documentId, replacing }: Destination): Promise<Page> {
   const { page, replaced } = await write(async (db) => {
     const [page] = await appendPages(db, await openDocument(db, documentId), [source]);
+    await endWaiting(db, source.file);
     const replaced = replacing ? await selectPage(db, replacing) : null;
     if (replaced?.documentId !== page.documentId) return { page };
     await db.delete(pages).where(eq(pages.id, replaced.id));

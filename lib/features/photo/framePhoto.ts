@@ -1,41 +1,16 @@
-import type { Bytes } from '@/lib/model/bytes';
 import { WHOLE_PHOTO } from '@/lib/model/frame';
-import type { CaptureMode, PhotoSource } from '@/lib/model/page';
-import { describePhoto } from '@/lib/model/photoFile';
-import { files } from '@/lib/platform/files';
+import type { PhotoSource } from '@/lib/model/page';
+import type { Framing } from '@/lib/model/photoRequest';
 import { callEngine } from '../engine/callEngine';
 import { findUpright } from '../reading/findUpright';
-import { storeSource } from '../storage/storedFiles';
+import { defaultFilterSetting } from '../settings/settings';
 import { turnedFrame, withCurve } from './framing';
 
-export interface ImportOptions {
-  mode: CaptureMode;
-  /** Keep the whole frame, unturned. */
-  asIs?: boolean;
-}
-
-/** Stores a photo and finds its page. A photo that is refused leaves no file. */
-export async function importPhoto(bytes: Bytes, { mode, asIs = false }: ImportOptions): Promise<PhotoSource> {
-  describePhoto(bytes);
-  const file = await storeSource(bytes, 'photo');
-  try {
-    const found = await callEngine(
-      'inspectPhoto',
-      { file, mode, crop: asIs ? WHOLE_PHOTO : undefined },
-      { affinity: file },
-    );
-    const source: PhotoSource = {
-      kind: 'photo',
-      file,
-      mode,
-      ...found,
-      turnIsSettled: asIs,
-      filter: 'colour',
-      cleanup: [],
-    };
-    return asIs ? source : await withCurve({ ...source, frame: turnedFrame(source.frame, await findUpright(source)) });
-  } catch (error) {
-    await files.remove(file);
-    throw error;
-  }
+/** Finds the page in a stored photo, and stands it upright. */
+export async function framePhoto(file: string, { mode, asIs = false }: Framing): Promise<PhotoSource> {
+  const crop = asIs ? WHOLE_PHOTO : undefined;
+  const found = await callEngine('inspectPhoto', { file, mode, crop }, { affinity: file });
+  const filter = defaultFilterSetting.get();
+  const source: PhotoSource = { kind: 'photo', file, mode, ...found, turnIsSettled: asIs, filter, cleanup: [] };
+  return asIs ? source : withCurve({ ...source, frame: turnedFrame(source.frame, await findUpright(source)) });
 }

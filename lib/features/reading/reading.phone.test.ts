@@ -10,7 +10,8 @@ import { readDocumentContent } from '../library/pageContent';
 import { appendPages, readPages, revisePhotoPage } from '../library/pages';
 import { importPdf } from '../pdf/importPdf';
 import { turned } from '../photo/framing';
-import { importPhoto } from '../photo/importPhoto';
+import { framePhoto } from '../photo/framePhoto';
+import { storeSource } from '../storage/storedFiles';
 import { entitlements } from '../pro/localStore';
 import { write } from '../storage/database';
 import { openLibrary } from '../storage/openLibrary';
@@ -44,7 +45,7 @@ let leftWaiting: string;
 
 beforeAll(async () => {
   await Promise.all([openLibrary(), startEngine()]);
-  letter = await importPhoto(bytesOf(await fixtures.photoOf()), { mode: 'document' });
+  letter = await framePhoto(await storeSource(bytesOf(await fixtures.photoOf()), 'photo'), { mode: 'document' });
   leftWaiting = (await storeScan([letter])).id;
   startReading();
 });

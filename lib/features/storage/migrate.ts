@@ -4,9 +4,10 @@ import { library } from './migrations/001-library';
 import { changeStamps } from './migrations/002-change-stamps';
 import { search } from './migrations/003-search';
 import { filing } from './migrations/004-filing';
+import { waitingPhotos } from './migrations/005-waiting-photos';
 
 /** A released migration never changes: add another. The schema's version is how many have run. */
-const MIGRATIONS = [library, changeStamps, search, filing];
+const MIGRATIONS = [library, changeStamps, search, filing, waitingPhotos];
 
 /** Brings the schema up to date and returns the version that it found: 0 for a new database. */
 export async function migrate(connection: Connection) {

@@ -4,7 +4,7 @@ import type { Page } from '@/lib/model/page';
 import { files } from '@/lib/platform/files';
 import { newId } from '@/lib/platform/ids';
 import { read } from './database';
-import { pages } from './tables';
+import { pages, waitingPhotos } from './tables';
 
 // A file's name starts with its key: a source's own id, or the revision of the page that it was derived from.
 const keyOf = (name: string) => name.split('.')[0];
@@ -21,12 +21,15 @@ export const derivedFile = (page: Pick<Page, 'revision'>, what: string) => `${pa
 
 export const keysOf = (page: Pick<Page, 'revision' | 'source'>) => [page.revision, keyOf(page.source.file)];
 
-/** Removes those of the files that no page names. */
+/** Removes those of the files that no row names. */
 export async function removeUnnamed(names: string[]) {
-  const rows = await read((db) =>
-    db.select({ revision: pages.revision, file: sql<string>`${pages.source} ->> 'file'` }).from(pages),
-  );
-  const named = new Set(rows.flatMap(({ revision, file }) => [revision, keyOf(file)]));
+  const named = await read(async (db) => {
+    const rows = await db
+      .select({ revision: pages.revision, file: sql<string>`${pages.source} ->> 'file'` })
+      .from(pages);
+    const waiting = await db.select({ file: waitingPhotos.file }).from(waitingPhotos);
+    return new Set([...rows.map(({ revision }) => revision), ...[...rows, ...waiting].map(({ file }) => keyOf(file))]);
+  });
   await Promise.all(names.filter((name) => !named.has(keyOf(name))).map((name) => files.remove(name)));
 }
 

@@ -2,6 +2,7 @@ import { integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import type { Category } from '@/lib/model/document';
 import type { Frame } from '@/lib/model/frame';
 import type { PageSource, TextState } from '@/lib/model/page';
+import type { PhotoRequest } from '@/lib/model/photoRequest';
 import type { Word } from '@/lib/model/word';
 
 // The tables that every feature reads. One that belongs to a single feature is declared in that feature's folder.
@@ -32,6 +33,12 @@ export const pages = sqliteTable('pages', {
   source: json<PageSource>(),
   revision: text().notNull(),
   textState: text().$type<TextState>().notNull(),
+});
+
+/** Photos that are stored, and are not pages yet. */
+export const waitingPhotos = sqliteTable('waiting_photos', {
+  file: text().primaryKey(),
+  request: json<PhotoRequest>(),
 });
 
 export interface PageText {

@@ -1,5 +1,5 @@
 // expo-sqlite's native module, over real SQLite.
-jest.mock('../../../node_modules/expo-sqlite/src/SQLiteDevToolsClient');
+jest.mock('expo/devtools', () => ({ getDevToolsPluginClientAsync: async () => ({ addMessageListener() {} }) }));
 
 class NativeStatement {
   source = '';
