@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import { degrees, PDFDocument } from '@cantoo/pdf-lib';
 import type { Page } from '@playwright/test';
 import { pdfOf, photoOf } from '../test/fixtures';
+import { scannedPdf } from '../test/fixtures/scannedPdf';
 import { pdfPicture, pdfText, pdfWords, qpdf } from '../test/poppler';
 import { button, chooseFiles } from './support/actions';
 import { closeEditor, dragOnPage, openEditor, radio } from './support/editor';
@@ -80,6 +81,28 @@ test('ink lands where it was drawn on a turned page with an offset crop box', as
   expect([red > 180, green < 90, at(0.8 * width, 0.22 * height)]).toEqual([true, true, [255, 255, 255]]);
   expect(pdfText(bytes)).toContain(SECRET);
 });
+
+for (const [kind, layer] of [
+  ['no text', undefined],
+  ['text on its ink', { x: 0, y: 0 }],
+  ['text beside its ink', { x: 24, y: 4 }],
+] as const) {
+  test(`a word of a scanned PDF with ${kind} is redacted where it is seen`, async ({ page }) => {
+    const original = await scannedPdf(layer);
+    await page.goto('/');
+    await importPdf(page, original);
+    await expect(page.getByText('Text recognised')).toBeVisible();
+    const untouched = (await exportPdf(page)).bytes;
+    expect([untouched.equals(original), pdfText(untouched).split(SECRET).length]).toEqual([!!layer, 2]);
+    await redactWord(page, 'Account number');
+    const { bytes } = await exportPdf(page);
+    expect(pdfText(bytes)).toContain('Account number The meter');
+    const seen = pdfWords(await scannedPdf({ x: 0, y: 0 })).find(({ text }) => text === SECRET)!;
+    const { at } = pdfPicture(bytes);
+    for (let x = seen.x + 1; x < seen.x + seen.width - 1; x++)
+      for (const y of [seen.y + 1, seen.y + 9]) expect(at(x, y)).toEqual([0, 0, 0]);
+  });
+}
 
 test('a protected document leaves only as an AES-256 PDF', async ({ page }) => {
   const password = 'Grüße-2024';

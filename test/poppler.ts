@@ -40,6 +40,8 @@ export function pdfPicture(pdf: Uint8Array, page = 1, dpi = 72) {
   return { width, height, rgb, at };
 }
 
+export const pdfPng = (pdf: Uint8Array, dpi: number) => run('pdftoppm', ['-png', '-r', `${dpi}`, '-'], pdf);
+
 /** What qpdf prints for these options. It throws on any warning. */
 export function qpdf(pdf: Uint8Array, options: string[], output: string[] = []) {
   const folder = mkdtempSync(join(tmpdir(), 'qpdf-'));

@@ -1,5 +1,7 @@
-import { PDFHexString, type PDFDocument } from '@cantoo/pdf-lib';
+import { PDFHexString, PDFInvalidObject, type PDFDocument } from '@cantoo/pdf-lib';
 import type { Bytes } from '@/lib/model/bytes';
+import { NEEDS_PICTURES } from '@/lib/model/exportPlan';
+import { Problem } from '@/lib/model/problem';
 import { dropUnreachable, key, replaceStrings } from './objects';
 
 const EVERYTHING_ALLOWED = {
@@ -13,6 +15,9 @@ const EVERYTHING_ALLOWED = {
 } as const;
 
 function protect(pdf: PDFDocument, password: string) {
+  // What pdf-lib could not parse, it would copy out as it is.
+  if (pdf.context.enumerateIndirectObjects().some(([, object]) => object instanceof PDFInvalidObject))
+    throw new Problem(NEEDS_PICTURES);
   pdf.encrypt({
     algorithm: 'AES-256',
     // The standard has readers apply NFKC to what is typed, and many do not. Either spelling opens the file.

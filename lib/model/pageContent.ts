@@ -10,6 +10,6 @@ export interface PageContent {
   /** The words that no redaction covers: the only ones to show, copy, index or export. */
   words: Word[];
   hiddenWords: Word[];
-  /** Some of the words came from a recogniser, not from the PDF's own text. */
+  /** Some of the words came from a recogniser, and the page's source has no text for them. */
   recognised: boolean;
 }

@@ -1,17 +1,20 @@
 import { lumaOf, type Raster } from '@/engine/raster';
-import { unionOf, type Rect, type Size } from '@/lib/model/geometry';
-import { widthOf } from '@/lib/model/markup/text/metrics';
-import { isRightToLeft } from '@/lib/model/redaction/characters';
+import { inflate, unionOf, type Rect, type Size } from '@/lib/model/geometry';
 import type { Word } from '@/lib/model/word';
 
 // Another program's text layer may lie beside the words of its scan. A redaction placed by it would then leave letters
-// in sight, so each line is held against the picture. Lengths below are shares of a line's height.
+// in sight, and one drawn by hand would leave the word in the text. So each line is held against the picture.
+// Lengths below are shares of a line's height.
 
 const LETTER_GAP = 0.14;
 /** Less than the margin of a redaction. */
 const TOLERANCE = 0.14;
 const COLUMN_GAP = 2.5;
 const MOST_GROWTH = 0.4;
+/** How far along and across its line a stray word was seen to lie from its picture. */
+const STRAYING = { along: 3, across: 0.7 };
+/** Touching letters and specks make a few words of a good layer seem astray. */
+const ASTRAY_SHARE = 0.15;
 
 type IsInk = (x: number, y: number) => boolean;
 type Stretch = { from: number; to: number };
@@ -50,21 +53,6 @@ function blotsOf(ink: Ink, { x, y, width, height }: Rect<'page'>) {
   return blots.filter(({ from, to }) => to > x - height / 2 && from < x + width + height / 2);
 }
 
-/** Cuts the blots at their widest gaps into one stretch a word. Null unless each is as long as its word should be. */
-function sharedOut(blots: Stretch[], words: Word[], height: number) {
-  if (blots.length < words.length || words.some(({ text }) => isRightToLeft(text))) return null;
-  const gaps = blots.slice(1).map(({ from }, i) => ({ next: i + 1, width: from - blots[i].to }));
-  const widest = gaps.sort((a, b) => b.width - a.width).slice(0, words.length - 1);
-  const cuts = [0, ...widest.map(({ next }) => next).sort((a, b) => a - b), blots.length];
-  const stretches = words.map((_, i) => ({ from: blots[cuts[i]].from, to: blots[cuts[i + 1] - 1].to }));
-  const expected = words.map(({ text }) => widthOf(text, 1));
-  const size = stretches.reduce((sum, { from, to }) => sum + to - from, 0) / expected.reduce((a, b) => a + b);
-  const fits = stretches.every(
-    ({ from, to }, i) => Math.abs(to - from - size * expected[i]) < size * (0.5 + 0.15 * expected[i]),
-  );
-  return fits && size > 0.5 * height ? stretches : null;
-}
-
 /** Moves a top or bottom edge that cuts through letters out to the blank paper, if that is near. */
 function clearOfInk(ink: Ink, box: Rect<'page'>): Rect<'page'> {
   const [up, down] = [-1, 1].map((sign) => {
@@ -77,42 +65,56 @@ function clearOfInk(ink: Ink, box: Rect<'page'>): Rect<'page'> {
   return { ...box, y: box.y - up, height: box.height + up + down };
 }
 
-function fitRun<W extends Word>(ink: Ink, words: W[]): W[] {
+/** Grows each word over the letters that it cuts through. One that starts among letters, or lies on nothing, is astray. */
+function fitRun<W extends Word>(ink: Ink, words: W[]) {
   const line = unionOf(words.map(({ box }) => box));
   const blots = blotsOf(ink, line);
-  if (blots.length === 0) return words;
-  const moved = (word: W, { from, to }: Stretch) => ({
-    ...word,
-    box: { ...word.box, x: from, width: to - from },
-    characterEnds: undefined,
-  });
   const slack = TOLERANCE * line.height;
-  const astray = words.map(({ box: { x, width } }) => {
-    const own = blots.filter(({ from, to }) => to > x + slack && from < x + width - slack);
-    if (own.length === 0) return width > line.height ? { from: x, to: x + width } : null;
-    const reach = { from: Math.min(x, own[0].from), to: Math.max(x + width, own[own.length - 1].to) };
-    return x - reach.from > slack || reach.to - x - width > slack ? reach : null;
+  return words.map((word, i) => {
+    const { x, width } = word.box;
+    // Tesseract's layers make each word a letter too short.
+    const end = Math.max(x + width, Math.min(x + width + line.height, words[i + 1]?.box.x ?? Infinity));
+    const own = blots.filter(({ from, to }) => to > x + slack && from < end - slack);
+    const [from, to] = [Math.min(x, own[0]?.from ?? x), Math.max(x + width, own.at(-1)?.to ?? x)];
+    const isCut = x - from > slack || to - x - width > slack;
+    const widened = isCut
+      ? { ...word, box: { ...word.box, x: from, width: to - from }, characterEnds: undefined }
+      : word;
+    const isAstray = x - from > slack || (own.length === 0 && width > line.height);
+    return { word: { ...widened, box: clearOfInk(ink, widened.box) }, isAstray };
   });
-  const astrayShare = astray.filter(Boolean).length / words.length;
-  if (astrayShare === 0) return words;
-  const stretches = sharedOut(blots, words, line.height);
-  if (stretches) return words.map((word, i) => moved(word, stretches[i]));
-  if (astrayShare <= 0.4) return words.map((word, i) => (astray[i] ? moved(word, astray[i]) : word));
-  const whole = { from: blots[0].from, to: blots[blots.length - 1].to };
-  return words.map((word) => ({ ...moved(word, whole), looseBox: true }));
 }
 
-/** Puts the words of upright lines on their ink. Where that cannot be told, each gets its line's box, marked as loose. */
-export function fitterTo(scan: Raster, page: Size) {
+function runsOf<W extends Word>(line: W[]) {
+  const runs: W[][] = [];
+  line.forEach((word, i) => {
+    const last = line[i - 1]?.box;
+    if (last && word.box.x - last.x - last.width < COLUMN_GAP * last.height) runs[runs.length - 1].push(word);
+    else runs.push([word]);
+  });
+  return runs;
+}
+
+/** Gives each word the whole stretch in which its picture may lie. */
+function loosened<W extends Word>(words: W[]) {
+  const line = unionOf(words.map(({ box }) => box));
+  const box = inflate(line, STRAYING.along * line.height, STRAYING.across * line.height);
+  return words.map((word) => ({ ...word, box, characterEnds: undefined, looseBox: true }));
+}
+
+/** Fits a layer's upright lines to their ink. Where the layer as a whole is astray, the words in doubt get loose boxes. */
+export function fitToScan<W extends Word>(lines: W[][], scan: Raster, page: Size) {
   const ink = inkOf(scan, page);
-  return <W extends Word>(line: W[]): W[] => {
-    if (line.some(({ turn }) => turn)) return line;
-    const runs: W[][] = [];
-    line.forEach((word, i) => {
-      const last = line[i - 1]?.box;
-      if (last && word.box.x - last.x - last.width < COLUMN_GAP * last.height) runs[runs.length - 1].push(word);
-      else runs.push([word]);
-    });
-    return runs.flatMap((run) => fitRun(ink, run)).map((word) => ({ ...word, box: clearOfInk(ink, word.box) }));
+  const fitted = lines.map((line) =>
+    line.some(({ turn }) => turn)
+      ? [line.map((word) => ({ word, isAstray: false }))]
+      : runsOf(line).map((run) => fitRun(ink, run)),
+  );
+  const all = fitted.flat(2);
+  const isAstray = all.filter((fit) => fit.isAstray).length > ASTRAY_SHARE * all.length;
+  const settle = (run: typeof all) => {
+    const words = run.map(({ word }) => word);
+    return isAstray && run.some((fit) => fit.isAstray) ? loosened(words) : words;
   };
+  return { lines: fitted.map((runs) => runs.flatMap(settle)), isAstray };
 }

@@ -1,11 +1,11 @@
 import { centreOf, distance, scaleRect } from '@/lib/model/geometry';
 import type { PdfSource } from '@/lib/model/page';
-import type { Word } from '@/lib/model/word';
+import { textOf, type Word } from '@/lib/model/word';
 import type { EngineContext } from '@/engine/runtime/context';
 import { widgetsOf } from '../fields';
 import { openPage } from '../openPdf';
 import { pdfPageRaster } from '../render';
-import { fitterTo } from './fitToScan';
+import { fitToScan } from './fitToScan';
 import { legibleGlyphs, needsRecognition } from './legibility';
 import { readMarks } from './pageMarks';
 import { linesOfGlyphs, type PdfWord } from './words';
@@ -13,6 +13,12 @@ import { linesOfGlyphs, type PdfWord } from './words';
 const FITTING_DPI = 144;
 
 const liesOverScan = (line: PdfWord[]) => line.every(({ invisible }) => invisible);
+
+/** The recognisers read no other, so a layer in another script is kept however it lies. */
+function isInLatinScript(lines: PdfWord[][]) {
+  const letters = textOf(lines.flat()).replace(/\P{L}/gu, '');
+  return letters.replace(/\p{Script=Latin}/gu, '').length < 0.1 * letters.length;
+}
 
 /** Drops a word that is drawn again on top of itself, for a shadow or for bold type. */
 function withoutDoubles(lines: PdfWord[][]) {
@@ -56,18 +62,24 @@ export async function readPdfText({ source }: { source: PdfSource }, context: En
   marks.glyphs = marks.glyphs.filter(({ annotation }) => !isTick(annotation));
   const legible = legibleGlyphs(marks.glyphs);
   const { width, height } = source.size;
-  let lines = withAnnotationsInPlace(withoutDoubles(linesOfGlyphs(legible)));
-  if (marks.images.length > 0 && lines.some(liesOverScan)) {
-    const fit = fitterTo(await pdfPageRaster(source, context, { dpi: FITTING_DPI }), source.size);
-    lines = lines.map((line) => (liesOverScan(line) ? fit(line) : line));
-  }
-  const words = lines.flatMap((words, line) =>
-    words.map(({ annotation = '', invisible, ...word }): Word<'fraction'> => ({
-      ...word,
-      line,
-      box: scaleRect(word.box, 1 / width, 1 / height),
-      ...(widgets.has(annotation) && { field: widgets.get(annotation)?.fieldName }),
-    })),
-  );
-  return { words, needsRecognition: needsRecognition(marks, legible, source.size) };
+  const lines = withAnnotationsInPlace(withoutDoubles(linesOfGlyphs(legible)));
+  const layer = marks.images.length > 0 ? lines.filter(liesOverScan) : [];
+  const fit =
+    layer.length > 0 && fitToScan(layer, await pdfPageRaster(source, context, { dpi: FITTING_DPI }), source.size);
+  const stored = (chosen: PdfWord[][]) =>
+    chosen.flatMap((words, line) =>
+      words.map(({ annotation = '', invisible, ...word }): Word<'fraction'> => ({
+        ...word,
+        line,
+        box: scaleRect(word.box, 1 / width, 1 / height),
+        ...(widgets.has(annotation) && { field: widgets.get(annotation)?.fieldName }),
+      })),
+    );
+  const replacesLayer = fit && fit.isAstray && isInLatinScript(layer);
+  return {
+    words: stored(lines.map((line) => (fit && fit.lines[layer.indexOf(line)]) || line)),
+    needsRecognition: replacesLayer || needsRecognition(marks, legible, source.size),
+    /** Where recognition is to replace a stray text layer, the page's other words. */
+    besideLayer: replacesLayer ? stored(lines.filter((line) => !liesOverScan(line))) : null,
+  };
 }

@@ -10,6 +10,8 @@ const WORD_GAP = 0.14;
 const WORD_GAP_OVER_SCAN = 0.3;
 const MOST_OVERLAP = 0.6;
 const RAISED = 0.2;
+/** Invisible text is another recogniser's reading, so a character may be wrong. */
+const LAYER_CONFIDENCE = 0.9;
 
 /** Scripts without spaces are cut at their punctuation, so that one redaction does not take a whole line's text. */
 const ENDS_PHRASE = /[、。，；：！？]/;
@@ -99,7 +101,7 @@ function wordOf(placed: Placed[]): PdfWord {
     text,
     box: unionOf(placed.map(({ glyph }) => glyph.box)),
     line: 0,
-    confidence: 1,
+    confidence: invisible ? LAYER_CONFIDENCE : 1,
     characterEnds: characterEnds.map((end) => Math.round(end * 1000) / 1000),
     ...(turn !== 0 && { turn }),
     annotation,

@@ -55,7 +55,7 @@ export async function prepareExport(documentId: string, options: ExportOptions =
   const { password, signal, onProgress } = options;
   await allowedDocument(documentId, password, canBeProtected);
   onProgress?.('reading', 0);
-  await whenRead(documentId);
+  await whenRead(documentId, signal);
   throwIfCancelled(signal);
   // Read again, since the document may have been named or protected meanwhile.
   const document = await allowedDocument(documentId, password, canBeProtected);

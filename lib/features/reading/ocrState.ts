@@ -37,17 +37,18 @@ function onOtherChange(listener: () => void) {
 
 onOtherChange(() => void queryClient.invalidateQueries({ queryKey: ['ocrState'] }));
 
-/** Resolves, with the state, once nothing more will happen to the document's text by itself. */
-export function whenRead(documentId: string) {
+/** Resolves, with the state, once nothing more will happen to the document's text by itself, or the signal ends the wait. */
+export function whenRead(documentId: string, signal?: AbortSignal) {
   return new Promise<OcrState>((resolve, reject) => {
     const stops = [onWrite(check), onOtherChange(check)];
     function check() {
       readOcrState(documentId).then((state) => {
-        if (state === 'pending') return;
+        if (state === 'pending' && !signal?.aborted) return;
         stops.forEach((stop) => stop());
         resolve(state);
       }, reject);
     }
+    signal?.addEventListener('abort', check);
     check();
   });
 }

@@ -13,6 +13,8 @@ export interface Recognition {
   /** On the page as it is after `quarters` clockwise turns. */
   words: Word<'fraction'>[];
   quarters: Turn;
+  /** They stand in for a PDF's stray text layer, which its file still has. */
+  replacesLayer: boolean;
 }
 
 /** Export makes any layers that are missing, and shows what goes wrong. */
@@ -23,7 +25,8 @@ const prepareLayers = (page: Page, signal?: AbortSignal) =>
 export async function recognisePage(page: Page, signal: AbortSignal): Promise<Recognition> {
   const { source } = page;
   const options = { background: true, affinity: source.file, pinned: source.kind === 'pdf', signal };
-  const own = source.kind === 'pdf' ? (await callEngine('readPdfText', { source }, options)).words : [];
+  const text = source.kind === 'pdf' ? await callEngine('readPdfText', { source }, options) : null;
+  const own = text?.besideLayer ?? text?.words ?? [];
   let layers: Promise<unknown> | undefined;
 
   // The worker that made the recogniser's picture still holds the page, and has nothing to do while it is read.
@@ -44,5 +47,5 @@ export async function recognisePage(page: Page, signal: AbortSignal): Promise<Re
 
   const { phrases, quarters } = await readUpright(read, sizeOf(page));
   const words = arrange(phrases, turnedSize(sizeOf(page), quarters));
-  return { words: mergedWords(turnedWords(own, quarters), words), quarters };
+  return { words: mergedWords(turnedWords(own, quarters), words), quarters, replacesLayer: !!text?.besideLayer };
 }

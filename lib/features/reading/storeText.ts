@@ -52,7 +52,7 @@ async function uprightVersion(db: Database, page: Page, quarters: number): Promi
   return { ...page, source: turned(source, quarters), revision: newId() };
 }
 
-export async function storeRecognition(page: Page, { words, quarters }: Recognition) {
+export async function storeRecognition(page: Page, { words, quarters, replacesLayer }: Recognition) {
   const replaced = await ifUnchanged(page, async (db, now) => {
     if (!mayRecognise(await countPages(db, now.documentId))) return null;
     const upright = await uprightVersion(db, now, quarters);
@@ -60,7 +60,7 @@ export async function storeRecognition(page: Page, { words, quarters }: Recognit
     await putPageText(db, now.id, {
       words: upright ? words : turnedWords(words, addTurns(0, -quarters)),
       frame: frameOf({ source }),
-      recognised: true,
+      recognised: !replacesLayer,
     });
     await setPage(db, now.id, { source, revision, textState: 'done' });
     return upright && now;

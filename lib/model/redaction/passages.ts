@@ -52,7 +52,8 @@ function passagesOf({ words, markups, recognised }: PageContent): Passage[] {
       const all = runs.flatMap((run) => run.words.map((word) => ({ ...word, line: lineOf(run) })));
       return { words: splitByRedaction(all, markups).visible, recognised: false };
     });
-  return [{ words, recognised }, ...typed].map((passage) => ({ ...passage, text: textOf(passage.words) }));
+  const printed = { words, recognised: recognised || words.some(({ confidence }) => confidence < 1) };
+  return [printed, ...typed].map((passage) => ({ ...passage, text: textOf(passage.words) }));
 }
 
 /** A word is hidden whole, except in scripts without spaces, where it is a whole phrase. */

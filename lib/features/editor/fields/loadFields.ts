@@ -2,25 +2,27 @@ import { callEngine } from '@/lib/features/engine/callEngine';
 import type { Page } from '@/lib/model/page';
 import type { Editor } from '../editorState';
 
-/** Reads the form fields of pages as they are shown. The first field found has all pages read, for Next to go through. */
+/**
+ * Looks for form fields on pages as they are shown. The first one found has all pages read before any can be filled:
+ * a field may show on several pages, and each must get its new value.
+ */
 export function fieldLoader({ session, state }: Editor, signal: AbortSignal) {
   const asked = new Set<string>();
+  let hasForm = false;
 
-  async function load({ id, source }: Page, background: boolean) {
-    if (source.kind !== 'pdf' || asked.has(id)) return [];
-    asked.add(id);
-    const all = await callEngine(
-      'readPdfFields',
-      { source },
-      { affinity: source.file, pinned: true, background, signal },
-    );
-    const open = all.filter(({ readOnly }) => !readOnly);
-    if (open.length > 0) state.setState(({ fields }) => ({ fields: { ...fields, [id]: open } }));
-    return open;
+  async function fieldsOf({ source }: Page) {
+    if (source.kind !== 'pdf') return [];
+    const all = await callEngine('readPdfFields', { source }, { affinity: source.file, pinned: true, signal });
+    return all.filter(({ readOnly }) => !readOnly);
   }
 
   return async (page: Page) => {
-    if ((await load(page, false)).length === 0) return;
-    for (const other of session.store.getState().pages) await load(other, true);
+    if (hasForm || asked.has(page.id)) return;
+    asked.add(page.id);
+    if ((await fieldsOf(page)).length === 0 || hasForm) return;
+    hasForm = true;
+    const found = [];
+    for (const other of session.store.getState().pages) found.push([other.id, await fieldsOf(other)] as const);
+    state.setState({ fields: Object.fromEntries(found.filter(([, fields]) => fields.length > 0)) });
   };
 }
