@@ -20,7 +20,8 @@ export async function openHarness(entry: string) {
   );
   await bundle(entry, join(folder, 'harness.js'), { globalName: 'harness', minify: false });
   const server = await serve(folder, 0);
-  const browser = await chromium.launch(chromiumOptions());
+  // A profile on disk, as people have: a private window keeps its files in memory, at other speeds.
+  const browser = await chromium.launchPersistentContext('', chromiumOptions());
   const page = await browser.newPage();
   page.on('pageerror', (error) => console.error(error));
   page.on('console', (message) => console.error(message.text()));
