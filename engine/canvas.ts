@@ -4,17 +4,23 @@ import type { Raster } from './raster';
 
 export type Canvas = OffscreenCanvasRenderingContext2D;
 
-/** A white canvas, kept in main memory because its pixels get read. */
-export function createCanvas({ width, height }: Size): Canvas {
+/** A transparent canvas, kept in main memory because its pixels get read. */
+export function clearCanvas({ width, height }: Size): Canvas {
   const canvas = new OffscreenCanvas(width, height).getContext('2d', { willReadFrequently: true });
   if (!canvas) throw new Error(`No canvas of ${width} × ${height} is to be had`);
+  return canvas;
+}
+
+/** A white canvas. */
+export function createCanvas({ width, height }: Size): Canvas {
+  const canvas = clearCanvas({ width, height });
   canvas.fillStyle = '#FFFFFF';
   canvas.fillRect(0, 0, width, height);
   return canvas;
 }
 
 export function canvasOf(raster: Raster): Canvas {
-  const canvas = createCanvas(raster);
+  const canvas = clearCanvas(raster);
   canvas.putImageData(new ImageData(raster.data, raster.width, raster.height), 0, 0);
   return canvas;
 }

@@ -1,7 +1,7 @@
 import { describePhoto, shrunkTo, WORKING_PIXELS } from '@/lib/model/photoFile';
 import type { Size } from '@/lib/model/geometry';
 import { Problem } from '@/lib/model/problem';
-import { createCanvas, rasterOf } from '../canvas';
+import { clearCanvas, createCanvas, rasterOf } from '../canvas';
 import type { Raster } from '../raster';
 import type { EngineContext } from '../runtime/context';
 import { decodeHeic } from './heic';
@@ -15,11 +15,12 @@ export interface Photo {
 
 async function decode(file: string, context: EngineContext): Promise<Photo> {
   const bytes = await context.readFile(file);
-  const encoded = describePhoto(bytes).format === 'heic' ? await decodeHeic(bytes, context) : new Blob([bytes]);
+  const { format } = describePhoto(bytes);
+  const encoded = format === 'heic' ? await decodeHeic(bytes, context) : new Blob([bytes]);
   const bitmap = await createImageBitmap(encoded).catch(() => Promise.reject(new Problem('photo.damaged')));
   const pixels = { width: bitmap.width, height: bitmap.height };
   const { width, height } = shrunkTo(pixels, WORKING_PIXELS);
-  const canvas = createCanvas({ width, height });
+  const canvas = (format === 'jpeg' ? clearCanvas : createCanvas)({ width, height });
   canvas.imageSmoothingQuality = 'medium';
   canvas.drawImage(bitmap, 0, 0, width, height);
   bitmap.close();

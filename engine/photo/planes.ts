@@ -1,10 +1,7 @@
 import type { Size } from '@/lib/model/geometry';
-import { createPlane, createRaster, type Plane, type Raster } from '../raster';
+import { createRaster, pixelsOf, type Raster } from '../raster';
 
 export const LANES = 0x00ff00ff;
-
-/** One 32-bit word a pixel, red in the low byte. */
-export const wordsOf = ({ data }: Raster) => new Int32Array(data.buffer, data.byteOffset, data.length / 4);
 
 export function fittedTo({ width, height }: Size, longestSide: number): Size {
   const scale = Math.min(1, longestSide / Math.max(width, height));
@@ -16,7 +13,7 @@ export function thumbnailOf(raster: Raster, longestSide: number): Raster {
   const { width, height } = fittedTo(raster, longestSide);
   if (width === raster.width && height === raster.height) return raster;
   const small = createRaster(width, height);
-  const [from, to] = [wordsOf(raster), wordsOf(small)];
+  const [from, to] = [pixelsOf(raster), pixelsOf(small)];
   const halvings = raster.width > 2 * width ? 2 : 1;
   const taps = 1 << halvings;
   const spread = (count: number, length: number) =>
@@ -39,28 +36,3 @@ export function thumbnailOf(raster: Raster, longestSide: number): Raster {
   }
   return small;
 }
-
-/** The lightest value within the radius along each row, transposed, so that twice makes a square. */
-function lightestTransposed({ width, height, values }: Plane, radius: number, flip: number) {
-  const result = createPlane(height, width);
-  const to = result.values;
-  const row = new Uint8Array(width + 2 * radius);
-  for (let y = 0; y < height; y++) {
-    row.fill(0);
-    for (let x = 0; x < width; x++) row[x + radius] = values[y * width + x] ^ flip;
-    for (let reach = 1; reach <= 2 * radius;) {
-      const step = Math.min(reach, 2 * radius + 1 - reach);
-      for (let x = 0; x < row.length - step; x++) {
-        const excess = row[x + step] - row[x];
-        row[x] += excess & ~(excess >> 31);
-      }
-      reach += step;
-    }
-    for (let x = 0; x < width; x++) to[x * height + y] = row[x] ^ flip;
-  }
-  return result;
-}
-
-/** Fills in dark marks up to twice the radius wide, such as print, and leaves larger shapes where they are. */
-export const withoutMarks = (plane: Plane, radius: number) =>
-  [0, 0, 255, 255].reduce((current, flip) => lightestTransposed(current, radius, flip), plane);

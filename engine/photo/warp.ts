@@ -1,38 +1,55 @@
 import { pageToPhoto, type Frame } from '@/lib/model/frame';
-import type { Size } from '@/lib/model/geometry';
-import { createRaster, type Raster } from '../raster';
-import { LANES, wordsOf } from './planes';
+import { clamp, type Size } from '@/lib/model/geometry';
+import { createRaster, pixelsOf, type Raster } from '../raster';
+import { LANES } from './planes';
 
 /** The frame's map is worked out at the corners of cells this many pixels wide, and taken as linear between them. */
 const CELL = 16;
+/** Places in the photo are whole numbers, with 12 bits for the part of a pixel. */
+const PARTS = 1 << 12;
 
-/** Cuts the page out of its photo, flat and turned. */
+/** Cuts the page out of its photo, flat and turned. It goes cell by cell, which keeps a turned page's reads in the cache. */
 export function warp(photo: Raster, frame: Frame, { width, height }: Size): Raster {
   const page = createRaster(width, height);
-  const [from, to] = [wordsOf(photo), wordsOf(page)];
+  const [from, to] = [pixelsOf(photo), pixelsOf(page)];
   const toPhoto = pageToPhoto(frame);
-  const stride = photo.width;
-  const [lastX, lastY] = [photo.width - 1.001, photo.height - 1.001];
-  const locate = (x: number, y: number) => {
-    const point = toPhoto({ x: ((x + 0.5) / width) * frame.size.width, y: ((y + 0.5) / height) * frame.size.height });
-    return [point.x * photo.width - 0.5, point.y * photo.height - 0.5];
-  };
-  for (let y = 0; y < height; y++) {
-    let [nextX, nextY] = locate(0, y);
-    for (let left = 0; left < width; left += CELL) {
-      let [u, v] = [nextX, nextY];
-      [nextX, nextY] = locate(left + CELL, y);
-      const [du, dv] = [(nextX - u) / CELL, (nextY - v) / CELL];
-      for (let at = y * width + left, end = at + Math.min(CELL, width - left); at < end; at++, u += du, v += dv) {
-        const fx = (Math.max(0, Math.min(lastX, u)) * 256) | 0;
-        const fy = (Math.max(0, Math.min(lastY, v)) * 256) | 0;
-        const i = (fy >> 8) * stride + (fx >> 8);
-        const wx = fx & 255;
-        to[at] = mix(mix(from[i], from[i + 1], wx), mix(from[i + stride], from[i + stride + 1], wx), fy & 255);
+  const within = (fraction: number, length: number) => PARTS * clamp(fraction * length - 0.5, 0.01, length - 1.01);
+  const cornersAt = (y: number) =>
+    Array.from({ length: Math.ceil(width / CELL) + 1 }, (_, column) => {
+      const x = Math.min(column * CELL, width);
+      const point = toPhoto({ x: ((x + 0.5) / width) * frame.size.width, y: ((y + 0.5) / height) * frame.size.height });
+      return { x: within(point.x, photo.width), y: within(point.y, photo.height) };
+    });
+
+  for (let top = 0, upper = cornersAt(0); top < height; top += CELL) {
+    const rows = Math.min(CELL, height - top);
+    const lower = cornersAt(top + rows);
+    for (let left = 0, i = 0; left < width; left += CELL, i++) {
+      const count = Math.min(CELL, width - left);
+      for (let row = 0; row < rows; row++) {
+        const share = row / rows;
+        const x = upper[i].x + (lower[i].x - upper[i].x) * share;
+        const y = upper[i].y + (lower[i].y - upper[i].y) * share;
+        const stepX = (upper[i + 1].x + (lower[i + 1].x - upper[i + 1].x) * share - x) / count;
+        const stepY = (upper[i + 1].y + (lower[i + 1].y - upper[i + 1].y) * share - y) / count;
+        sampleRun(from, photo.width, x | 0, y | 0, stepX | 0, stepY | 0, to, (top + row) * width + left, count);
       }
     }
+    upper = lower;
   }
   return page;
+}
+
+// prettier-ignore
+function sampleRun(
+  from: Int32Array, stride: number, x: number, y: number, stepX: number, stepY: number,
+  to: Int32Array, start: number, count: number,
+) {
+  for (let at = start; at < start + count; at++, x += stepX, y += stepY) {
+    const i = (y >> 12) * stride + (x >> 12);
+    const across = (x >> 4) & 255;
+    to[at] = mix(mix(from[i], from[i + 1], across), mix(from[i + stride], from[i + stride + 1], across), (y >> 4) & 255);
+  }
 }
 
 function mix(a: number, b: number, weight: number) {

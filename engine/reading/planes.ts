@@ -1,14 +1,17 @@
 import type { Rect, Turn } from '@/lib/model/geometry';
-import { createPlane, type Plane, type Raster } from '../raster';
+import { createPlane, pixelsOf, WHITE, type Plane, type Raster } from '../raster';
 
 /** Halfway between luma and the darkest channel, so that yellow and orange print still count as ink. */
-export function greyOf({ width, height, data }: Raster) {
-  const plane = createPlane(width, height);
-  const { values } = plane;
-  for (let i = 0, at = 0; i < values.length; i++, at += 4) {
-    const red = data[at];
-    const green = data[at + 1];
-    const blue = data[at + 2];
+export function greyOf(raster: Raster) {
+  const plane = createPlane(raster.width, raster.height);
+  const pixels = pixelsOf(raster);
+  const values = plane.values.fill(255);
+  for (let i = 0; i < pixels.length; i++) {
+    const pixel = pixels[i];
+    if (pixel === WHITE) continue;
+    const red = pixel & 255;
+    const green = (pixel >> 8) & 255;
+    const blue = (pixel >> 16) & 255;
     values[i] = (77 * red + 150 * green + 29 * blue + 256 * Math.min(red, green, blue)) >> 9;
   }
   return plane;

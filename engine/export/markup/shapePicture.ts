@@ -1,4 +1,5 @@
 import type { PDFContext } from '@cantoo/pdf-lib';
+import { clearCanvas } from '@/engine/canvas';
 import { pixelsUnder } from '@/engine/picture/blackout';
 import type { Raster } from '@/engine/raster';
 import type { EngineContext } from '@/engine/runtime/context';
@@ -50,7 +51,7 @@ export async function pictureOfShape(
   const wanted = Math.min(PIXELS_PER_POINT, Math.sqrt(MOST_PIXELS / (area.width * area.height)));
   const size = { width: Math.ceil(area.width * wanted), height: Math.ceil(area.height * wanted) };
   const [scaleX, scaleY] = [size.width / area.width, size.height / area.height];
-  const canvas = new OffscreenCanvas(size.width, size.height).getContext('2d', { willReadFrequently: true })!;
+  const canvas = clearCanvas(size);
   canvas.setTransform(scaleX, 0, 0, scaleY, -area.x * scaleX, -area.y * scaleY);
   await paintShape(canvas, shape, context);
   canvas.resetTransform();

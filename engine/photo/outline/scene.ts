@@ -1,6 +1,6 @@
+import { closed } from '@/engine/picture/grid/morphology';
 import { createPlane, lumaOf, type Raster } from '@/engine/raster';
 import type { Point, Size } from '@/lib/model/geometry';
-import { withoutMarks } from '../planes';
 
 export type Spot = Point<'pixel'>;
 
@@ -91,7 +91,7 @@ function markEdges(scene: Scene) {
 export function sceneOf(small: Raster): Scene {
   const { width, height, data } = small;
   const luma = lumaOf(small);
-  const light = withoutMarks(luma, 2).values;
+  const light = closed(luma, 2).values;
   const [red, blue] = [createPlane(width, height).values, createPlane(width, height).values];
   const [ink, slope, edge] = [0, 0, 0].map(() => new Float32Array(light.length));
   for (let at = 0; at < light.length; at++) {

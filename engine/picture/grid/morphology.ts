@@ -4,44 +4,44 @@ import { createPlane, type Plane } from '@/engine/raster';
 export const larger = (a: number, b: number) => a - ((a - b) & ((a - b) >> 31));
 export const smaller = (a: number, b: number) => b + ((a - b) & ((a - b) >> 31));
 
-function widenAcross({ width, height, values }: Plane, to: Uint8Array, step: number) {
-  for (let row = 0; row < width * height; row += width) {
-    const last = row + width - 1;
-    for (let i = row; i <= last; i++) {
-      to[i] = larger(values[i], larger(values[larger(i - step, row)], values[smaller(i + step, last)]));
-    }
+const HIGH_BITS = 0x80808080 | 0;
+
+/** Each byte becomes the larger of itself and the one `ahead`, four at a time. A `flip` of -1 takes the smaller. */
+function keepExtremes(bytes: DataView, ahead: number, flip: number) {
+  for (let at = 0, last = bytes.byteLength - ahead - 4; at <= last; at += 4) {
+    const own = bytes.getInt32(at, true);
+    const other = bytes.getInt32(at + ahead, true);
+    const differing = own ^ other;
+    const byLowBits = ((own | HIGH_BITS) - (other & ~HIGH_BITS)) | 0;
+    const ownWins = ((own & differing) | (byLowBits & ~differing)) & HIGH_BITS;
+    const mask = ownWins | (ownWins - (ownWins >>> 7));
+    bytes.setInt32(at, other ^ (differing & (mask ^ flip)), true);
   }
 }
 
-function widenDown({ width, height, values }: Plane, to: Uint8Array, step: number) {
-  for (let y = 0; y < height; y++) {
-    const above = (Math.max(y - step, 0) - y) * width;
-    const below = (Math.min(y + step, height - 1) - y) * width;
-    for (let i = y * width, end = i + width; i < end; i++) {
-      to[i] = larger(values[i], larger(values[i + above], values[i + below]));
-    }
+/** Works on a copy with a margin that never wins. Each round doubles the square's side, to the right and down. */
+function extremesOf({ width, height, values }: Plane, radius: number, flip: number): Plane {
+  const side = 2 * radius + 1;
+  const stride = width + radius;
+  const padded = new Uint8Array(stride * (height + side) + side + 4).fill(flip);
+  for (let y = 0; y < height; y++)
+    padded.set(values.subarray(y * width, (y + 1) * width), (y + radius) * stride + radius);
+  const bytes = new DataView(padded.buffer);
+  for (let covered = 1; covered < side; covered *= 2) {
+    const step = Math.min(covered, side - covered);
+    keepExtremes(bytes, step, flip);
+    keepExtremes(bytes, step * stride, flip);
   }
-}
-
-/** The brightest value in the square around each cell. Each round triples the square's side. */
-export function dilated(plane: Plane, radius: number): Plane {
-  const [between, result] = [createPlane(plane.width, plane.height), createPlane(plane.width, plane.height)];
-  for (let reach = 0, from = plane; reach < radius; from = result) {
-    const step = Math.min(2 * reach + 1, radius - reach);
-    widenAcross(from, between.values, step);
-    widenDown(between, result.values, step);
-    reach += step;
-  }
-  return result;
-}
-
-export function inverted({ width, height, values }: Plane): Plane {
   const result = createPlane(width, height);
-  for (let i = 0; i < values.length; i++) result.values[i] = 255 - values[i];
+  for (let y = 0; y < height; y++) result.values.set(padded.subarray(y * stride, y * stride + width), y * width);
   return result;
 }
 
-export const eroded = (plane: Plane, radius: number) => inverted(dilated(inverted(plane), radius));
+/** The brightest value in the square around each cell. */
+export const dilated = (plane: Plane, radius: number) => extremesOf(plane, radius, 0);
+
+/** The darkest value in the square around each cell. */
+export const eroded = (plane: Plane, radius: number) => extremesOf(plane, radius, -1);
 
 /** Removes whatever is dark and too thin to hold the square. Steps and slopes stay where they are. */
 export const closed = (plane: Plane, radius: number) => eroded(dilated(plane, radius), radius);

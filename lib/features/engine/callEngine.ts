@@ -93,5 +93,5 @@ export async function callEngine<Name extends OperationName>(
   );
 }
 
-/** Starts the workers ahead of the first call, so that it does not wait for their script. */
-export const warmEngine = () => slots.forEach(workerOf);
+/** Starts workers ahead of the first call, so that it does not wait for their script. */
+export const warmEngine = (count = slots.length) => slots.slice(0, count).forEach(workerOf);
