@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { StyleSheet, View } from 'react-native';
 import { useLiveQuery } from '@/hooks/useLiveQuery';
-import { pageContentQuery } from '@/lib/features/library/pageContent';
+import { pageMarkupsQuery } from '@/lib/features/library/pageContent';
 import { pictureQuery } from '@/lib/features/pictures/pictures';
 import type { Size } from '@/lib/model/geometry';
 import { sizeOf, type Page } from '@/lib/model/page';
@@ -14,17 +14,17 @@ import { PrivateImage } from './PagePicture';
 export function PageThumbnail({ page, width, height }: { page: Page } & Size) {
   const palette = usePalette();
   const { data: uri } = useQuery(pictureQuery(page, 'thumbnail'));
-  const { data: content } = useLiveQuery(pageContentQuery(page));
+  const { data: markups } = useLiveQuery(pageMarkupsQuery(page));
   const size = sizeOf(page);
   const scale = Math.min(width / size.width, height / size.height);
   const sheet = { width: size.width * scale, height: size.height * scale, boxShadow: `0 0 0 1px ${palette.border}` };
   return (
     <View style={[styles.box, { width, height }]} aria-hidden>
       <View style={[styles.sheet, sheet]}>
-        {!!uri && content && (
+        {!!uri && markups && (
           <>
             <PrivateImage uri={uri} />
-            <MarkupLayer markups={content.markups} window={{ x: 0, y: 0, ...size }} scale={scale} />
+            <MarkupLayer markups={markups} window={{ x: 0, y: 0, ...size }} scale={scale} />
           </>
         )}
       </View>

@@ -31,4 +31,8 @@ export const pageContentQuery = (page: Page) =>
     read((db) => selectPageContent(db, page)),
   );
 
+/** For a picture of the page, which need not load again whenever any page's words arrive. */
+export const pageMarkupsQuery = (page: Page) =>
+  liveQuery(['pageMarkups', page.id, page.revision], [markupsTable], () => read((db) => selectMarkups(db, page)));
+
 export const onMarkupChange = (listener: () => void) => onWrite((tables) => tables.has('markups') && listener());
