@@ -1,15 +1,22 @@
 import { clamp, type Point } from '@/lib/model/geometry';
 import type { Strip } from '@/lib/model/recognition';
 import type { Plane } from '../raster';
+import { widthOf } from './blobs';
 import { findLines, type Line } from './findLines';
 import type { Run } from './ink';
 import { layoutOf } from './planes';
+import { median } from './quantile';
 
 /** Tesseract's networks take lines 36 pixels high, and read them best with the letters placed so. */
 const STRIP = { height: 36, letters: 19, baseline: 25.5, margin: 8 };
 /** Pixels of a strip between two ribs. */
 const RIB_STEP = 24;
 const WIDEST_STRIP = 8000;
+/** Narrower print, as a till's, is widened towards this share of its height, or its points and spaces are missed. */
+const USUAL_LETTER_WIDTH = 0.65;
+const MOST_WIDENING = 1.15;
+/** Darkens the greys, where thin strokes and decimal points lie. */
+const GAMMA = 1.6;
 const RULE = 0xffff;
 
 type Rib = [Point<'pixel'>, Point<'pixel'>];
@@ -31,10 +38,12 @@ function ownersOf({ width, height }: Plane, lines: Line[], rules: Run[]) {
 }
 
 /** Ribs stand square on the baseline. */
-function ribsOf({ left, right, baseline, height }: Line) {
+function ribsOf({ left, right, baseline, height, blobs }: Line) {
   const scale = height / STRIP.letters;
   const [from, to] = [left - STRIP.margin * scale, right + STRIP.margin * scale];
-  const width = Math.min(WIDEST_STRIP, Math.ceil(Math.hypot(to - from, baseline(to) - baseline(from)) / scale));
+  const widening = clamp((USUAL_LETTER_WIDTH * height) / median(blobs.map(widthOf)), 1, MOST_WIDENING);
+  const length = Math.hypot(to - from, baseline(to) - baseline(from));
+  const width = Math.min(WIDEST_STRIP, Math.ceil((widening * length) / scale));
   const steps = Math.ceil(width / RIB_STEP);
   const ribs = Array.from({ length: steps + 1 }, (_, i) => {
     const x = from + ((to - from) * i) / steps;
@@ -114,7 +123,7 @@ function stretch(grey: Uint8Array) {
   for (let rest = 0.02 * grey.length; ink < paper && (rest -= counts[ink]) > 0;) ink++;
   const levels = Uint8ClampedArray.from(
     counts,
-    (_, level) => 255 * clamp((level - ink) / Math.max(20, paper - ink), 0, 1),
+    (_, level) => 255 * clamp((level - ink) / Math.max(20, paper - ink), 0, 1) ** GAMMA,
   );
   for (let i = 0; i < grey.length; i++) grey[i] = levels[grey[i]];
 }
