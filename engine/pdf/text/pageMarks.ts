@@ -17,6 +17,14 @@ interface State extends TextState {
   clip: Rect<'page'> | null;
 }
 
+/** Marked content: a layer, or glyphs with the text that they stand for. */
+interface Span {
+  shows: boolean;
+  firstGlyph: number;
+  actualText?: string;
+}
+
+const LONGEST_LIGATURE = 4;
 const UNIT_SQUARE = [0, 0, 1, 1];
 const INVISIBLE_MODE = 3;
 const LETTER_PATH_NUMBERS = 40;
@@ -46,14 +54,14 @@ export async function readMarks(pdf: PDFDocumentProxy, page: PDFPageProxy): Prom
   const layers = await pdf.getOptionalContentConfig();
   const marks: PageMarks = { glyphs: [], images: [], letterShapes: 0 };
   const saved: State[] = [];
-  const layerShows: boolean[] = [];
+  const spans: Span[] = [];
   const type3Ems = new Map<Font, number>();
   let state = startingState(page);
   let annotation: string | undefined;
   let clipsNextPath = false;
 
   const shownPart = (rect: Rect<'page'>) =>
-    state.clip && !layerShows.includes(false) ? intersectionOf(rect, state.clip) : null;
+    state.clip && spans.every(({ shows }) => shows) ? intersectionOf(rect, state.clip) : null;
   const save = () => saved.push({ ...state });
   const restore = () => (state = saved.pop() ?? state);
   const transform = (matrix?: ArrayLike<number> | null) => (state.matrix = multiply(state.matrix, matrix ?? IDENTITY));
@@ -101,10 +109,15 @@ export async function readMarks(pdf: PDFDocumentProxy, page: PDFPageProxy): Prom
       transform(placement);
       transform(matrix);
     },
-    [OPS.beginMarkedContent]: () => layerShows.push(true),
-    [OPS.beginMarkedContentProps]: (tag: string, layer: object) =>
-      layerShows.push(tag !== 'OC' || layers.isVisible(layer)),
-    [OPS.endMarkedContent]: () => layerShows.pop(),
+    [OPS.beginMarkedContent]: () => spans.push({ shows: true, firstGlyph: marks.glyphs.length }),
+    [OPS.beginMarkedContentProps]: (tag: string, layer: object, actualText?: string) =>
+      spans.push({ shows: tag !== 'OC' || layers.isVisible(layer), firstGlyph: marks.glyphs.length, actualText }),
+    [OPS.endMarkedContent]() {
+      const { firstGlyph, actualText } = spans.pop() ?? {};
+      // Browsers name a font's alternates and ligatures so. Text that stands for more than one glyph has no place of its own.
+      if (actualText && actualText.length <= LONGEST_LIGATURE && firstGlyph === marks.glyphs.length - 1)
+        marks.glyphs[firstGlyph].text = actualText;
+    },
     [OPS.clip]: () => (clipsNextPath = true),
     [OPS.eoClip]: () => (clipsNextPath = true),
     [OPS.constructPath](paint: number, [path]: [unknown], bounds: number[] | null) {
