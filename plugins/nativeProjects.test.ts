@@ -27,8 +27,9 @@ afterAll(() => rmSync(project, { recursive: true }));
 describe('Android', () => {
   const manifestOf = (build: string) => read(`android/app/src/${build}/AndroidManifest.xml`);
 
+  const linked = (command: string) => JSON.parse(run('expo-modules-autolinking', command, '-p', 'android', '--json'));
+
   function libraryManifests() {
-    const linked = (command: string) => JSON.parse(run('expo-modules-autolinking', command, '-p', 'android', '--json'));
     const folders: string[] = [
       ...linked('resolve').modules.flatMap((module: any) => module.projects.map((each: any) => each.sourceDir)),
       ...Object.values<any>(linked('react-native-config').dependencies).map((each) => each.platforms.android.sourceDir),
@@ -60,6 +61,12 @@ describe('Android', () => {
       'USE_FINGERPRINT',
       'VIBRATE',
     ]);
+  });
+
+  test('the library that reaches iCloud, which also holds Google Drive code, is not linked', () => {
+    const names = Object.keys(linked('react-native-config').dependencies);
+    expect(names).toContain('react-native-svg');
+    expect(names).not.toContain('react-native-cloud-storage');
   });
 
   test.each(['debug', 'debugOptimized'])('a %s build can reach Metro', (build) => {

@@ -26,6 +26,7 @@ async function open() {
   followLanguageSetting();
   await session.claimLibrary(() => useLaunch.setState({ state: 'openElsewhere' }));
   await openLibrary();
+  clearTemporaryFiles();
   void judgeStorage();
   startPro();
   await resumeArrivals();
@@ -36,7 +37,6 @@ async function open() {
   startSystemSearch();
   keepInstalled(() => notify({ kind: 'info', message: i18n.t('desktop.updateWaits') })).catch(console.warn);
   documentPicker.clearLeftovers();
-  clearTemporaryFiles();
   await attempt(purgeExpired);
   photoPicker.clearLeftovers();
 }

@@ -1,4 +1,4 @@
-import { Paths } from 'expo-file-system';
+import { Directory, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 import { syncPlace } from '@/lib/platform/syncPlace';
 import { SYNC_FOLDER } from '@/lib/platform/syncPlace/types';
@@ -26,7 +26,7 @@ if (Platform.OS === 'android') {
 
   test('the iCloud folder keeps the contract and leaves no temporary file', async () => {
     expect(await exerciseFolder(await syncPlace.open())).toEqual(FOLDER_CONTRACT);
-    expect(Paths.cache.list()).toEqual([]);
+    expect(new Directory(Paths.cache, 'exports').list()).toEqual([]);
   });
 
   test('a file that iOS has not downloaded is listed, asked for, and can be removed', async () => {

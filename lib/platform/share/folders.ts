@@ -8,12 +8,17 @@ import type { ExportedFile } from './types';
 
 const outbox = () => new Directory(Paths.cache, 'exports');
 
-/** A copy for another app to read, under its own name in a folder of its own. */
-export function temporaryFile({ name, bytes }: ExportedFile) {
-  if (Paths.availableDiskSpace < bytes.length) throw new Problem('common.notEnoughSpace');
+/** The place for a file, in a folder of its own. Whatever is left there is cleared at the next launch. */
+export function temporaryPlace(name: string) {
   const folder = new Directory(outbox(), newId());
   folder.create({ intermediates: true });
-  const file = new File(folder, name);
+  return new File(folder, name);
+}
+
+/** A copy for another app to read, under its own name. */
+export function temporaryFile({ name, bytes }: ExportedFile) {
+  if (Paths.availableDiskSpace < bytes.length) throw new Problem('common.notEnoughSpace');
+  const file = temporaryPlace(name);
   file.write(bytes);
   return file;
 }

@@ -1,4 +1,4 @@
-import { File, Paths } from 'expo-file-system';
+import type { File } from 'expo-file-system';
 import {
   CloudStorage,
   CloudStorageErrorCode,
@@ -8,7 +8,7 @@ import {
 } from 'react-native-cloud-storage';
 import { withoutPlaceholder } from '@/lib/model/freeName';
 import type { Folder } from '../folder/types';
-import { newId } from '../ids';
+import { temporaryPlace } from '../share/folders';
 import { SYNC_FOLDER, type SyncPlace } from './types';
 
 const cloud = new CloudStorage(CloudStorageProvider.ICloud, { scope: CloudStorageScope.Documents });
@@ -17,11 +17,11 @@ const pathOf = (name: string) => `${SYNC_FOLDER}/${name}`;
 
 /** The library moves bytes only from file to file, and wants a path, not an address. */
 async function throughTemporaryFile<T>(work: (file: File, path: string) => Promise<T>) {
-  const file = new File(Paths.cache, `${newId()}.sync`);
+  const file = temporaryPlace('sync');
   try {
     return await work(file, decodeURIComponent(file.uri.replace('file://', '')));
   } finally {
-    if (file.exists) file.delete();
+    file.parentDirectory.delete();
   }
 }
 
