@@ -12,11 +12,13 @@ import {
   type PDFRef,
 } from '@cantoo/pdf-lib';
 import type { Bytes } from '@/lib/model/bytes';
-import type { Rect } from '@/lib/model/geometry';
+import { inflate, type Rect } from '@/lib/model/geometry';
 import type { Rgb } from '../raster';
 import { unpackLayers, type Encoded } from './layers/container';
 
 const WHOLE_PAGE: Rect<'fraction'> = { x: 0, y: 0, width: 1, height: 1 };
+/** In points. Poppler stretches a picture that ends exactly on a pixel's edge over one pixel more, which blurs all of it. */
+const HAIR = 0.005;
 const JPEG = { Filter: 'DCTDecode', ColorSpace: 'DeviceRGB', BitsPerComponent: 8 };
 
 const embed = ({ context }: PDFDocument, { width, height, bytes }: Encoded, format: object) =>
@@ -37,7 +39,7 @@ const colourOf = ([red, green, blue]: Rgb) => setFillingRgbColor(red / 255, gree
 /** Fills a page with what `encodeLayers` made. The images are embedded as they are. */
 export function drawLayers(pdf: PDFDocument, page: PDFPage, layers: Bytes) {
   const { pictures, ink, blackouts } = unpackLayers(layers);
-  const box = page.getMediaBox();
+  const box = inflate(page.getMediaBox(), -HAIR);
   const image = (reference: PDFRef) => drawObject(page.node.newXObject('Layer', reference));
   /** Runs operators that draw on the unit square. */
   function drawAt({ x, y, width, height }: Rect<'fraction'>, ...operators: PDFOperator[]) {

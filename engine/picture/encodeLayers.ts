@@ -8,9 +8,11 @@ import { packLayers, type Encoded, type Layers } from './layers/container';
 import { separate } from './layers/separate';
 import type { Placed } from './layers/underlay';
 
-const QUALITY = { whole: 0.7, wash: 0.55, picture: 0.65, inkColour: 0.7 };
+const QUALITY = { whole: 0.7, smallWhole: 0.9, wash: 0.55, picture: 0.65, inkColour: 0.7 };
 /** A4 at about 220 dpi. */
 const MOST_WHOLE_PIXELS = 4_500_000;
+/** On a smaller page JPEG's ripples are as large as the letters, and a finer one costs little. */
+const SMALL_PIXELS = 500_000;
 
 export interface LayerOptions {
   /** The page's size in points. */
@@ -40,7 +42,8 @@ export async function encodeLayers(raster: Raster, { size, blackouts, whole }: L
     }
   }
   if (!parts) {
-    await add([{ raster: page, covers: { x: 0, y: 0, width: page.width, height: page.height } }], QUALITY.whole);
+    const quality = page.width * page.height < SMALL_PIXELS ? QUALITY.smallWhole : QUALITY.whole;
+    await add([{ raster: page, covers: { x: 0, y: 0, width: page.width, height: page.height } }], quality);
     return packLayers(layers);
   }
   await add(parts.wash, QUALITY.wash);

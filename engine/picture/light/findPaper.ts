@@ -8,12 +8,16 @@ const LOG = Int16Array.from({ length: 256 }, (_, level) => 100 * Math.log(level 
 const logOf = (level: number) => LOG[Math.round(level)];
 
 const LEAST_STEP = 5;
+/** In levels. Deep in a shadow, the sensor's noise alone makes such a step. */
+const NOISE = 5;
 /** Print reaches its full step within two cells. A shadow's edge takes much longer. */
 const WIDE_REACH = 4;
 /** How far two lamps, or a lamp and a window, can pull the hue of one sheet apart. */
 const MOST_CAST = 30;
 const FILL_CAST = 7;
 const LEAST_BASIN_DEPTH = 9;
+/** As a share of the paper's level. Where shadows cross they also make a pond, but a shallow one. */
+const LEAST_PICTURE_DEPTH = 0.12;
 
 function markSteps({ width, height, values }: Plane, steps: Uint8Array) {
   for (const [stride, length] of [
@@ -25,7 +29,7 @@ function markSteps({ width, height, values }: Plane, steps: Uint8Array) {
         const at = stride === 1 ? x : y;
         if (at === 0 || at === length - 1) continue;
         const step = Math.abs(LOG[values[i + stride]] - LOG[values[i - stride]]);
-        if (step < LEAST_STEP) continue;
+        if (step < LEAST_STEP || Math.abs(values[i + stride] - values[i - stride]) <= NOISE) continue;
         const before = values[i - stride * Math.min(WIDE_REACH, at)];
         const after = values[i + stride * Math.min(WIDE_REACH, length - 1 - at)];
         if (step >= 0.5 * Math.abs(LOG[after] - LOG[before])) steps[i] = 1;
@@ -59,13 +63,15 @@ function markColoured(ground: Channels, paperColour: number[], print: Uint8Array
 }
 
 /** A shadow runs off the page, while a photograph lies in it like a pond, even where its outline fades. */
-function markPictures(brightness: Plane, steps: Plane, print: Plane) {
-  const level = flooded(brightness).values;
+function markPictures(brightness: Plane, steps: Plane, paperLevel: number, print: Plane) {
+  const water = flooded(brightness);
+  const level = water.values;
   const basins = planeLike(brightness);
   for (let i = 0; i < level.length; i++) {
     if (LOG[level[i]] - LOG[brightness.values[i]] >= LEAST_BASIN_DEPTH) basins.values[i] = 1;
   }
   for (const basin of regionsOf(basins)) {
+    if (meanOver(basin, water) - meanOver(basin, brightness) < LEAST_PICTURE_DEPTH * paperLevel) continue;
     if (meanOver(basin, steps) * basin.cells.length >= 0.8 * basin.outline) mark(basin, print);
   }
 }
@@ -117,7 +123,7 @@ export function findPaper(ground: Channels, brightness: Plane): Paper {
     if (!isFacet && !isWindow) mark(region, print);
   }
   markColoured(ground, sheet.colour, print.values);
-  markPictures(brightness, steps, print);
+  markPictures(brightness, steps, sheet.level, print);
   // What is left of a step with paper on both sides, such as a crease, is too thin to be print.
   return { mask: flipped(dilated(opened(print, 3), 1)), colour: sheet.colour };
 }
