@@ -12,9 +12,11 @@ const STRIP = { height: 36, letters: 19, baseline: 25.5, margin: 8 };
 /** Pixels of a strip between two ribs. */
 const RIB_STEP = 24;
 const WIDEST_STRIP = 8000;
-/** Narrower print, as a till's, is widened towards this share of its height, or its points and spaces are missed. */
-const USUAL_LETTER_WIDTH = 0.65;
-const MOST_WIDENING = 1.15;
+/**
+ * Letters are brought towards this share of their height. Narrow print, as a till's, would lose its points and spaces,
+ * and wide print takes longer to read without reading better.
+ */
+const LETTER_WIDTH = { wanted: 0.56, leastChange: 0.8, mostChange: 1.15 };
 /** Darkens the greys, where thin strokes and decimal points lie. */
 const GAMMA = 1.6;
 const RULE = 0xffff;
@@ -41,7 +43,8 @@ function ownersOf({ width, height }: Plane, lines: Line[], rules: Run[]) {
 function ribsOf({ left, right, baseline, height, blobs }: Line) {
   const scale = height / STRIP.letters;
   const [from, to] = [left - STRIP.margin * scale, right + STRIP.margin * scale];
-  const widening = clamp((USUAL_LETTER_WIDTH * height) / median(blobs.map(widthOf)), 1, MOST_WIDENING);
+  const { wanted, leastChange, mostChange } = LETTER_WIDTH;
+  const widening = clamp((wanted * height) / median(blobs.map(widthOf)), leastChange, mostChange);
   const length = Math.hypot(to - from, baseline(to) - baseline(from));
   const width = Math.min(WIDEST_STRIP, Math.ceil((widening * length) / scale));
   const steps = Math.ceil(width / RIB_STEP);
