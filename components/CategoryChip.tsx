@@ -6,7 +6,7 @@ import { Text } from './Text';
 import { accents, radius, space, tint, type Accent } from './theme';
 
 export const CATEGORY_LOOKS: Record<Category, { icon: IconName; accent: Accent }> = {
-  receipt: { icon: 'receipt', accent: 'green' },
+  receipt: { icon: 'receipt-text-outline', accent: 'green' },
   invoice: { icon: 'file-table-outline', accent: 'amber' },
   contract: { icon: 'file-sign', accent: 'violet' },
   id: { icon: 'card-account-details-outline', accent: 'red' },

@@ -93,6 +93,8 @@ test('a business card is read, corrected and saved as a vCard', async ({ page })
   expect(bytes.toString()).toContain(
     'FN:Sample T. Person\r\nORG:Harbour Water Ltd\r\nTEL:+44 20 7946 0000\r\nEMAIL:sample@harbour.example',
   );
+  await button(page, 'Back').last().click();
+  await expect(button(page, 'Edit')).toBeVisible();
 });
 
 test('a workflow renames, saves and emails, from the viewer and from its link, and never overwrites', async ({

@@ -49,7 +49,9 @@ export function ReceiptsExport({ only }: { only?: string }) {
         extraData={ticks}
         windowSize={5}
         contentContainerStyle={[column, { flexGrow: 1 }]}
-        ListEmptyComponent={rows && <EmptyState icon="receipt" accent="green" title={t('filing.csv.none')} />}
+        ListEmptyComponent={
+          rows && <EmptyState icon="receipt-text-outline" accent="green" title={t('filing.csv.none')} />
+        }
         renderItem={({ item: { id, title, vendor, date, total, currency, tax, needsReview, passwordProtected } }) => {
           const facts = [
             date ?? UNREAD,
@@ -61,7 +63,7 @@ export function ReceiptsExport({ only }: { only?: string }) {
               role="checkbox"
               checked={chosen.has(id)}
               disabled={passwordProtected}
-              icon={needsReview ? 'alert-outline' : 'receipt'}
+              icon={needsReview ? 'alert-outline' : 'receipt-text-outline'}
               accent={needsReview ? 'amber' : 'green'}
               label={vendor ?? title}
               detail={passwordProtected ? t('export.password.unavailable') : facts.filter(Boolean).join(' · ')}

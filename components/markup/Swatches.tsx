@@ -28,7 +28,7 @@ export function Swatches({ colors, value, onChange }: Props) {
           style={styles.target}
         >
           <View style={[styles.ring, color === value && { borderColor: palette.link }]}>
-            <View style={[styles.dot, { backgroundColor: color, borderColor: tint(palette.text, 0.3) }]} />
+            <View style={[styles.dot, { backgroundColor: color, borderColor: tint(palette.text, 0.5) }]} />
           </View>
         </Touchable>
       ))}

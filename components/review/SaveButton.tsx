@@ -11,8 +11,8 @@ import { Steps } from '../Steps';
 
 const isCard = (page: Page) => isPhotoPage(page) && page.source.mode === 'card';
 
-/** Saves the draft behind named steps, then puts the viewer, or a business card's fields, in this screen's place. */
-export function SaveButton({ documentId, pages }: { documentId: string; pages: Page[] }) {
+/** Saves the draft behind named steps, then puts the viewer in this screen's place, under a business card's fields. */
+export function SaveButton({ documentId }: { documentId: string }) {
   const { t } = useTranslation();
   const waiting = useArrivals((arrivals) => arrivals.waiting);
   const [saving, setSaving] = useState<{ step: number; stop(): void } | null>(null);
@@ -28,9 +28,9 @@ export function SaveButton({ documentId, pages }: { documentId: string; pages: P
         signal: cancel.signal,
         onStep: (step) => cancel.signal.aborted || setSaving({ step: SAVE_STEPS.indexOf(step), stop }),
       });
-      const [{ source }] = await readPages(documentId);
-      router.replace(pages.every(isCard) ? `/document/${documentId}/card` : `/document/${documentId}`);
-      if (source.kind === 'photo' && source.mode === 'card') router.push(`/document/${documentId}/card`);
+      const saved = await readPages(documentId);
+      router.replace(`/document/${documentId}`);
+      if (saved.every(isCard)) router.push(`/document/${documentId}/card`);
     } finally {
       setSaving(null);
     }
