@@ -1,5 +1,6 @@
-import { Document, Packer, Paragraph, Table as WordTable, TableCell, TableRow, WidthType } from 'docx';
+import { Document, Packer, Paragraph, Table as WordTable, TableCell, TableRow, TextRun, WidthType } from 'docx';
 import writeExcelFile from 'write-excel-file/universal';
+import { clamp } from '@/lib/model/geometry';
 import { withNumbers } from '@/lib/model/paperwork/cellValues';
 import type { Table } from '@/lib/model/paperwork/tables';
 
@@ -12,6 +13,10 @@ interface NamedTable {
 const WIDEST_COLUMN = 60;
 /** Across an A4 page, in twentieths of a point. */
 const TEXT_WIDTH = { portrait: 9000, landscape: 13900 };
+/** In half points. A wide table gets smaller type, so that its numbers do not wrap. */
+const FONT_SIZE = { least: 10, most: 20 };
+/** In twentieths of a point, for each half point of type. */
+const CHARACTER_WIDTH = 5.5;
 const MOST_PORTRAIT_COLUMNS = 6;
 
 const widthsOf = (rows: Table) =>
@@ -36,13 +41,20 @@ function wordSection({ rows }: NamedTable) {
   const orientation = rows[0].length > MOST_PORTRAIT_COLUMNS ? 'landscape' : 'portrait';
   const widths = widthsOf(rows);
   const unit = TEXT_WIDTH[orientation] / widths.reduce((sum, width) => sum + width, 0);
+  const size = clamp(Math.floor(unit / CHARACTER_WIDTH), FONT_SIZE.least, FONT_SIZE.most);
   const values = withNumbers(rows);
   const cellOf = (text: string, row: number, column: number) =>
     new TableCell({
-      children: [new Paragraph({ text, alignment: typeof values[row][column] === 'string' ? 'left' : 'right' })],
+      children: [
+        new Paragraph({
+          children: [new TextRun({ text, size })],
+          alignment: typeof values[row][column] === 'string' ? 'left' : 'right',
+        }),
+      ],
     });
   const table = new WordTable({
     width: { size: TEXT_WIDTH[orientation], type: WidthType.DXA },
+    margins: { left: 40, right: 40 },
     columnWidths: widths.map((width) => Math.round(width * unit)),
     rows: rows.map((cells, row) => new TableRow({ children: cells.map((text, column) => cellOf(text, row, column)) })),
   });

@@ -5,7 +5,6 @@ import commonStrings from './strings/common.json';
 import libraryStrings from './strings/library.json';
 import viewerStrings from './strings/viewer.json';
 import photoStrings from './strings/photo.json';
-import pictureStrings from './strings/picture.json';
 import readingStrings from './strings/reading.json';
 import captureStrings from './strings/capture.json';
 import pdfStrings from './strings/pdf.json';
@@ -32,7 +31,6 @@ const areas = {
   library: libraryStrings,
   viewer: viewerStrings,
   photo: photoStrings,
-  picture: pictureStrings,
   reading: readingStrings,
   capture: captureStrings,
   pdf: pdfStrings,

@@ -1,5 +1,4 @@
 import pLimit from 'p-limit';
-import { documentPicker } from '@/lib/platform/documentPicker';
 import type { PdfFile } from '@/lib/platform/documentPicker/types';
 import { reportRefusals } from '../notices/refusals';
 import { checkPdfSize, importPdf } from './importPdf';
@@ -21,5 +20,3 @@ export async function importPdfs(pdfs: PdfFile[]) {
   reportRefusals(pdfs, outcomes);
   return outcomes.flatMap((outcome) => (outcome.status === 'fulfilled' ? [outcome.value] : []));
 }
-
-export const importPickedPdfs = async () => importPdfs(await documentPicker.pickPdfs());

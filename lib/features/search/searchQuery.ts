@@ -22,8 +22,6 @@ export interface SearchResult {
   match?: Match;
 }
 
-export type Hit = NonNullable<Awaited<ReturnType<typeof readHit>>>;
-
 const entriesWith = (db: Database, term: string) =>
   selectJson<number[]>(db, sql`SELECT json_group_array(rowid) FROM search_index(${phraseOf(term)})`);
 

@@ -102,6 +102,21 @@ test('a table is found by its alignment, and prose holds none', () => {
   expect(findTables(typed('one two three four five six     one two three four five six\n'.repeat(8)))).toEqual([]);
 });
 
+test('a cell over two columns does not join them, and dotted rules are no text', () => {
+  const rows = [
+    '; Town    Vienna  Paris',
+    '; Part      Old Europe',
+    '; River   Danube  Seine',
+    '; Count   12      34',
+    '; Flag    red     blue',
+  ];
+  const [table] = findTables(typed(rows.join('\n')));
+  expect([table[0], table[3]]).toEqual([
+    ['Town', 'Vienna', 'Paris'],
+    ['Count', '12', '34'],
+  ]);
+});
+
 test('a card is read, and its text stays text in a vCard', () => {
   const card = readCard(
     typed(

@@ -11,6 +11,8 @@ const WIDEST_ROW_GAP = 3.2;
 const FEWEST_ROWS = 3;
 /** A gutter may be crossed by this share of the rows, as by a heading over several columns. */
 const CROSSINGS = 0.12;
+/** With fewer, chance gaps in justified prose would pass for a gutter that one row crosses. */
+const FEWEST_ROWS_CROSSED = 5;
 /** Columns whose cells are all this long are a page's columns of prose. */
 const PROSE_WORDS = 5;
 
@@ -22,6 +24,14 @@ interface Line {
 const rightOf = ({ box }: Cell) => box.x + box.width;
 /** What a recogniser makes of a table's rules. */
 const isRule = ({ text }: Word) => /^[|[\]_!¦—–=]+$/.test(text) && text !== '—' && text !== '–';
+
+/** A dotted rule is read as small marks, which stand one under another. */
+function withoutRules(words: Word[]) {
+  const marks = words.filter(({ text }) => /^[i:;{}]{1,2}$/.test(text));
+  const isDotted = (word: Word) =>
+    marks.includes(word) && marks.filter(({ box }) => Math.abs(box.x - word.box.x) < word.box.height).length > 1;
+  return words.filter((word) => !isRule(word) && !isDotted(word));
+}
 
 /** Runs of rows that have several cells. One row with a single cell may lie between, as where a cell wraps. */
 function blocksOf(lines: Line[]) {
@@ -51,17 +61,18 @@ function guttersOf(block: Line[]) {
     ...cells.map(({ box }) => ({ x: box.x, by: 1 })),
     ...cells.map((cell) => ({ x: rightOf(cell), by: -1 })),
   ].sort((a, b) => a.x - b.x);
+  const crossings = Math.max(block.length >= FEWEST_ROWS_CROSSED ? 1 : 0, CROSSINGS * block.length);
   const gutters: number[] = [];
   let [depth, peak] = [0, 0];
   let valley: { x: number; depth: number } | null = null;
   for (const [i, { x, by }] of steps.entries()) {
     depth += by;
-    if (valley && depth > 2 * valley.depth && (valley.depth === 0 || depth > CROSSINGS * block.length)) {
+    if (valley && depth > 2 * valley.depth && (valley.depth === 0 || depth > crossings)) {
       gutters.push(valley.x);
       [valley, peak] = [null, 0];
     }
     peak = Math.max(peak, depth);
-    const isLow = depth <= CROSSINGS * block.length && 2 * depth < peak && depth < (valley?.depth ?? Infinity);
+    const isLow = depth <= crossings && 2 * depth < peak && depth < (valley?.depth ?? Infinity);
     if (isLow && steps[i + 1]) valley = { x: (x + steps[i + 1].x) / 2, depth };
   }
   return gutters;
@@ -110,19 +121,22 @@ function isTable(table: Table) {
   const lengths = (table[0] ?? []).map((_, column) =>
     median(table.flatMap((row) => (row[column] ? [row[column].split(' ').length] : []))),
   );
+  const terse = lengths.filter(
+    (length, column) => length < PROSE_WORDS && table.filter((row) => row[column]).length > 0.8 * table.length,
+  );
   const isList = lengths.length === 2 && table.every(([mark]) => /^(\W|\w{1,2}[.)])?$/.test(mark));
   return (
     full.length >= FEWEST_ROWS &&
     full.length >= 0.5 * table.length &&
     lengths.some((length) => length < PROSE_WORDS) &&
-    lengths.filter((length) => length >= PROSE_WORDS).length < 2 &&
+    lengths.filter((length) => length >= PROSE_WORDS).length <= Math.max(1, terse.length) &&
     !isList
   );
 }
 
 /** A page's tables, found from how its words line up, so that ruled and unruled ones are alike. */
 export function findTables(words: Word[]): Table[] {
-  const lines = rowsOf(words.filter((word) => !isRule(word))).map((row) => ({
+  const lines = rowsOf(withoutRules(words)).map((row) => ({
     row,
     cells: cellsOf(row, WIDEST_SPACE),
   }));

@@ -5,7 +5,7 @@ const TRIAL_LINES = 4;
 /** Under this, a line may be in another language than its page. */
 const DOUBTFUL = 0.8;
 
-/** Confidence under which a phrase is dropped. A long number never is: Find and redact must be able to reach it. */
+/** Confidence under which a phrase is dropped. A long number or an email address never is: Find and redact must reach it. */
 const JUNK = { phrase: 0.2, shortPhrase: 0.6 };
 
 type ReadStrip = (strip: Strip, language: Language) => Promise<Phrase>;
@@ -18,7 +18,7 @@ function withoutJunk(phrase: Phrase) {
   const isShort = phrase.every(({ text }) => text.length <= 2);
   if (
     confidenceOf(phrase) < (isShort ? JUNK.shortPhrase : JUNK.phrase) &&
-    !phrase.some(({ text }) => /\d{4}/.test(text))
+    !phrase.some(({ text }) => /\d{4}|\w\w@\w\w/.test(text))
   )
     return [];
   return phrase.filter(({ text }) => !/^[|_~]+$/.test(text));
