@@ -132,7 +132,7 @@ function Review({ document, pages, index }: { document: Document; pages: Page[];
             style={{ flexGrow: 1 }}
           />
           {isDraft ? (
-            <SaveButton documentId={document.id} />
+            <SaveButton documentId={document.id} pages={pages} />
           ) : (
             <Button icon="check" label={t('common.done')} onPress={goBack} style={{ flexGrow: 2 }} />
           )}

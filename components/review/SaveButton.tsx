@@ -12,7 +12,7 @@ import { Steps } from '../Steps';
 const isCard = (page: Page) => isPhotoPage(page) && page.source.mode === 'card';
 
 /** Saves the draft behind named steps, then puts the viewer in this screen's place, under a business card's fields. */
-export function SaveButton({ documentId }: { documentId: string }) {
+export function SaveButton({ documentId, pages }: { documentId: string; pages: Page[] }) {
   const { t } = useTranslation();
   const waiting = useArrivals((arrivals) => arrivals.waiting);
   const [saving, setSaving] = useState<{ step: number; stop(): void } | null>(null);
