@@ -21,6 +21,8 @@ const queuedForPro = definePreference('filingQueuedForPro', false);
 /** Names, dates and totals stand at a document's start or end. */
 const PAGES_READ = { first: 2, last: 1 };
 const QUIET_MS = 300;
+/** Each write has the library's list load again, and a save waits behind it. */
+const DOCUMENTS_PER_WRITE = 10;
 
 function factsIn({ document }: Filed, contents: PageContent[], wordsOf: (content: PageContent) => Word[]) {
   const { source } = contents[0].page;
@@ -66,8 +68,7 @@ const selectNext = (db: Database) =>
     .select({ id: documents.id })
     .from(filingQueue)
     .innerJoin(documents, and(eq(documents.id, filingQueue.id), eq(documents.isDraft, false)))
-    .limit(1)
-    .get();
+    .limit(DOCUMENTS_PER_WRITE);
 
 const oneAtATime = pLimit(1);
 
@@ -77,9 +78,10 @@ export const catchUpFiling = () =>
     if (isPro() && !queuedForPro.get())
       await write((db) => db.run(sql`INSERT OR IGNORE INTO filing_queue SELECT id FROM documents`));
     if (isPro() !== queuedForPro.get()) await queuedForPro.set(isPro());
-    for (let next; (next = await read(selectNext));) {
-      const { id } = next;
-      await write((db) => fileDocument(db, id));
+    while ((await read(selectNext)).length > 0) {
+      await write(async (db) => {
+        for (const { id } of await selectNext(db)) await fileDocument(db, id);
+      });
     }
   });
 

@@ -1,4 +1,4 @@
-import { QueryClient, queryOptions } from '@tanstack/react-query';
+import { QueryClient, queryOptions, type Query } from '@tanstack/react-query';
 import { getTableName, type Table } from 'drizzle-orm';
 import { onWrite } from './database';
 
@@ -20,10 +20,19 @@ export const liveQuery = <T>(key: readonly unknown[], tables: Table[], load: () 
     meta: { tables: tables.map((table) => getTableName(table)) },
   });
 
+/** Loads that a write overtook. They finish and then run again: cancelling them would starve them under steady writing. */
+const overtaken = new WeakSet<Query>();
+
+const reload = (query: Query) => void queryClient.invalidateQueries({ predicate: (other) => other === query });
+
 onWrite((written) => {
-  const filters: Parameters<QueryClient['invalidateQueries']>[0] = {
-    predicate: ({ meta }) => (meta?.tables as string[] | undefined)?.some((table) => written.has(table)) ?? false,
-  };
-  // Invalidating alone would let a first load that began before the write stand as fresh.
-  void queryClient.cancelQueries(filters).then(() => queryClient.invalidateQueries(filters));
+  const isTouched = ({ meta }: Query) => !!(meta?.tables as string[] | undefined)?.some((table) => written.has(table));
+  for (const query of queryClient.getQueryCache().findAll({ predicate: isTouched, fetchStatus: 'fetching' })) {
+    overtaken.add(query);
+  }
+  void queryClient.invalidateQueries({ predicate: (query) => isTouched(query) && !overtaken.has(query) });
+});
+
+queryClient.getQueryCache().subscribe(({ query }) => {
+  if (query.state.fetchStatus === 'idle' && overtaken.delete(query)) setTimeout(reload, 0, query);
 });
