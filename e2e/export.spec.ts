@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import { degrees, PDFDocument } from '@cantoo/pdf-lib';
 import type { Page } from '@playwright/test';
 import { pdfOf, photoOf } from '../test/fixtures';
+import { pdfClaiming } from '../test/fixtures/oversized';
 import { scannedPdf } from '../test/fixtures/scannedPdf';
 import { pdfPicture, pdfText, pdfWords, qpdf } from '../test/poppler';
 import { button, chooseFiles } from './support/actions';
@@ -133,6 +134,7 @@ test('a PDF that is corrupt or needs a password is refused with its cause, and a
     [whole.subarray(0, 900), /damaged|cut off/],
     [locked('user'), /password/],
     [Buffer.from('plain text'), /not a PDF/],
+    [await pdfClaiming(13_000), /more than 150 megapixels/],
   ] as const) {
     await importPdf(page, buffer);
     await expect(page.getByRole('alert')).toContainText(cause);

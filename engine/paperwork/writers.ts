@@ -17,7 +17,9 @@ const TEXT_WIDTH = { portrait: 9000, landscape: 13900 };
 const FONT_SIZE = { least: 10, most: 20 };
 /** In twentieths of a point, for each half point of type. */
 const CHARACTER_WIDTH = 5.5;
-const MOST_PORTRAIT_COLUMNS = 6;
+/** In characters. A longer cell wraps, so that prose does not shrink the type. */
+const WIDEST_WORD_COLUMN = 24;
+const MOST_PORTRAIT_CHARACTERS = 80;
 
 const widthsOf = (rows: Table) =>
   rows[0].map((_, column) => Math.min(WIDEST_COLUMN, 2 + Math.max(4, ...rows.map((row) => row[column].length))));
@@ -38,9 +40,10 @@ export const xlsx = (tables: NamedTable[]) =>
   ).toBlob();
 
 function wordSection({ rows }: NamedTable) {
-  const orientation = rows[0].length > MOST_PORTRAIT_COLUMNS ? 'landscape' : 'portrait';
-  const widths = widthsOf(rows);
-  const unit = TEXT_WIDTH[orientation] / widths.reduce((sum, width) => sum + width, 0);
+  const widths = widthsOf(rows).map((width) => Math.min(width, WIDEST_WORD_COLUMN));
+  const characters = widths.reduce((sum, width) => sum + width, 0);
+  const orientation = characters > MOST_PORTRAIT_CHARACTERS ? 'landscape' : 'portrait';
+  const unit = TEXT_WIDTH[orientation] / characters;
   const size = clamp(Math.floor(unit / CHARACTER_WIDTH), FONT_SIZE.least, FONT_SIZE.most);
   const values = withNumbers(rows);
   const cellOf = (text: string, row: number, column: number) =>

@@ -2,6 +2,7 @@
 
 const HEADER_WITHIN = 4096;
 const OBJECT_WITHIN = 200_000;
+const ENTRIES_WITHIN = 2000;
 
 const latin1 = new TextDecoder('latin1');
 
@@ -36,4 +37,17 @@ export function isDigitallySigned(bytes: Uint8Array) {
     if (coversBytes && !/\/TransformMethod\s*\/UR/.test(before.at(-1) + after)) return true;
   }
   return false;
+}
+
+/** The pixels of the largest picture that states its size. A picture is a stream, so its entries are never compressed. */
+export function largestPicture(bytes: Uint8Array) {
+  let largest = 0;
+  for (let at = lastPlaceOf(bytes, 'Width'); at > 0; at = lastPlaceOf(bytes, 'Width', at - 1)) {
+    const before = latin1.decode(bytes.subarray(Math.max(0, at - ENTRIES_WITHIN), at)).split('obj');
+    const [after] = latin1.decode(bytes.subarray(at, at + ENTRIES_WITHIN)).split(/stream|endobj/);
+    const width = /^Width\s+(\d+)\s*[/>]/.exec(after)?.[1] ?? 0;
+    const height = /\/Height\s+(\d+)\s*[/>]/.exec(before.at(-1) + after)?.[1] ?? 0;
+    largest = Math.max(largest, Number(width) * Number(height));
+  }
+  return largest;
 }

@@ -4,9 +4,9 @@ import type { PdfSource } from '@/lib/model/page';
 import { Problem } from '@/lib/model/problem';
 import type { EngineContext } from '../runtime/context';
 import { widgetsOf } from './fields';
-import { hasPdfHeader, isCutOff, isDigitallySigned } from './fileMarks';
+import { hasPdfHeader, isCutOff, isDigitallySigned, largestPicture } from './fileMarks';
 import { keepOpen } from './openPdf';
-import { parsePdf } from './pdfjs';
+import { MOST_IMAGE_PIXELS, parsePdf } from './pdfjs';
 
 const MOST_PAGES = 5000;
 /** 200 inches, the longest side that the PDF standard expects readers to handle. */
@@ -41,6 +41,9 @@ export async function inspectPdf({ file }: { file: string }, context: EngineCont
   const bytes = await context.readFile(file);
   if (!hasPdfHeader(bytes)) throw new Problem('pdf.notPdf');
   if (isCutOff(bytes)) throw new Problem('pdf.cutOff');
+  // pdf.js would draw its page without it.
+  if (largestPicture(bytes) > MOST_IMAGE_PIXELS)
+    throw new Problem('pdf.pictureTooLarge', { megapixels: MOST_IMAGE_PIXELS / 1e6 });
   const [size, digitallySigned] = [bytes.length, isDigitallySigned(bytes)];
   const pdf = await parsePdf(bytes, context);
   try {

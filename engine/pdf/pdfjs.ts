@@ -6,7 +6,7 @@ import { CanvasFactory, FilterFactory } from './canvasFactories';
 /** Older iPhones refuse a larger canvas. */
 export const MOST_CANVAS_PIXELS = 16_000_000;
 /** An A2 sheet scanned at 600 dpi fits. */
-const MOST_IMAGE_PIXELS = 150_000_000;
+export const MOST_IMAGE_PIXELS = 150_000_000;
 
 const PACKS: Record<string, AssetPack> = { cMapUrl: 'cmaps', standardFontDataUrl: 'pdfFonts', wasmUrl: 'pdfDecoders' };
 
