@@ -51,7 +51,7 @@ export function EditorScreen({ initialPageId }: { initialPageId?: string }) {
   }
 
   useEditorKeys(surface, travelInView);
-  useLeavingGuard();
+  const leave = useLeavingGuard();
 
   const options = <Options page={page} surface={surface} onOpen={setSheet} />;
   const actions = isTyping ? (
@@ -68,6 +68,7 @@ export function EditorScreen({ initialPageId }: { initialPageId?: string }) {
       title={t('editor.title')}
       subtitle={t('common.pageOf', { number: pages.indexOf(page) + 1, total: pages.length })}
       actions={actions}
+      onBack={leave}
     >
       {isWide && <TopBar>{options}</TopBar>}
       <View style={{ flex: 1 }}>
