@@ -29,7 +29,8 @@ test('by keyboard alone, the sample is scanned, renamed, redacted and exported',
   await press(page, 'More');
   await press(page, 'Rename');
   await expect(page.getByRole('textbox', { name: 'Title' })).toBeFocused();
-  await page.keyboard.press('ControlOrMeta+A');
+  // The field selects its text a moment after it is focused.
+  await expect.poll(() => page.evaluate(() => String(getSelection()))).toMatch(/^Scan /);
   await page.keyboard.type('Mine');
   await page.keyboard.press('Enter');
   await expect(page.getByRole('heading', { name: 'Mine' })).toBeVisible();
